@@ -1,0 +1,112 @@
+const toolingImports = {
+  group: ['**/dev/**', '**/test/**', '**/bench/**', 'react-native-web'],
+  message: 'src/ must build without dev/, test/ and bench/.',
+};
+const adapterImports = {
+  group: ['**/services/**'],
+  message: 'Only index.js imports src/services/. Use the Services interfaces.',
+};
+const deviceImports = {
+  group: [
+    '**/specs/**',
+    '@react-native-async-storage/*',
+    '@react-native-clipboard/*',
+    '@react-native-community/netinfo',
+    '@sayem314/*',
+    'react-native-device-info',
+    'react-native-get-random-values',
+    'react-native-keychain',
+    'react-native-launcher-kit',
+    'react-native-nitro-*',
+    'react-native-tcp-socket',
+    'react-native-vision-camera*',
+    'react-native-webview',
+    'react-native-worklets',
+  ],
+  message: 'Only src/services/ imports native modules and device libraries.',
+};
+const reactImports = {
+  group: ['react', 'react-native'],
+  message: 'stores/, api/ and utils/ are plain TypeScript.',
+};
+const zodEntryPoint = {
+  name: 'zod',
+  message: 'Import zod/v3: the default entry point bundles 63 locale files.',
+};
+
+function restrictImports(...patterns) {
+  return {
+    'no-restricted-imports': ['error', { paths: [zodEntryPoint], patterns }],
+  };
+}
+
+const testFiles = ['*.test.ts', '*.test.tsx'];
+
+module.exports = {
+  root: true,
+  extends: '@react-native',
+  ignorePatterns: ['build/', 'android/', '!.eslintrc.js'],
+  rules: {
+    '@typescript-eslint/no-explicit-any': 'error',
+  },
+  overrides: [
+    {
+      files: ['*.ts', '*.tsx'],
+      excludedFiles: [...testFiles, 'test/**'],
+      rules: {
+        '@typescript-eslint/explicit-function-return-type': [
+          'error',
+          { allowExpressions: true },
+        ],
+      },
+    },
+    {
+      files: ['src/**'],
+      excludedFiles: testFiles,
+      rules: {
+        ...restrictImports(toolingImports, adapterImports, deviceImports),
+        'no-restricted-globals': [
+          'error',
+          '__DEV__',
+          'window',
+          'document',
+          { name: 'URL', message: 'Import react-native-url-polyfill.' },
+          { name: 'Buffer', message: 'Hermes has no Buffer. Import buffer.' },
+        ],
+        'no-restricted-properties': [
+          'error',
+          { object: 'Platform', property: 'OS' },
+          { object: 'Platform', property: 'select' },
+        ],
+      },
+    },
+    {
+      files: ['src/services/**'],
+      excludedFiles: testFiles,
+      rules: restrictImports(toolingImports),
+    },
+    {
+      files: ['src/stores/**', 'src/api/**', 'src/utils/**'],
+      excludedFiles: testFiles,
+      rules: restrictImports(
+        toolingImports,
+        adapterImports,
+        deviceImports,
+        reactImports,
+      ),
+    },
+    {
+      files: ['src/**/*.web.*'],
+      rules: {
+        'no-restricted-syntax': [
+          'error',
+          { selector: 'Program', message: 'Browser code belongs in dev/.' },
+        ],
+      },
+    },
+    {
+      files: ['dev/**', 'test/**', 'bench/**', 'scripts/**'],
+      env: { browser: true, node: true },
+    },
+  ],
+};
