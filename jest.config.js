@@ -14,5 +14,11 @@ module.exports = {
         'node_modules/(?!(react-native|@react-native|@react-navigation|@sayem314|@noble))',
       ],
     },
+    {
+      displayName: 'e2e',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/test/e2e/**/*.test.ts'],
+      modulePathIgnorePatterns: ['<rootDir>/build/'],
+    },
   ],
 };
