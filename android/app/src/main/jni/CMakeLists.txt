@@ -1,0 +1,9 @@
+cmake_minimum_required(VERSION 3.13)
+
+# React Native loads the library by this name.
+project(appmodules)
+
+include(${REACT_ANDROID_DIR}/cmake-utils/ReactNative-application.cmake)
+
+# Sources stay in src/: a .cpp file beside this one replaces React Native's OnLoad.cpp.
+target_sources(${CMAKE_PROJECT_NAME} PRIVATE src/TimeZoneReceiver.cpp)
