@@ -1,0 +1,79 @@
+import { SECOND_MS } from '../../constants/limits';
+import type { DeadlineGroup } from '../../utils/createDeadlineGroup';
+import { getHostname } from '../../utils/pageUrl';
+import { watchState } from '../../utils/watchState';
+import type { NoticeStore } from '../noticeStore';
+import type { StorageStore } from '../storageStore';
+import { findView, type PageViewState } from './pageState';
+import type { PageStore } from './pageStore';
+
+/** Frames use these schemes for content that the page itself creates. */
+const INLINE_SCHEME_PATTERN = /^(about|blob|data):/i;
+
+/** Limits the reload rate of a page that submits to another host by itself. */
+const RETURN_DELAY_MS = SECOND_MS;
+
+export interface NavigationPolicy {
+  start(): void;
+  /** Blocks other apps' schemes and, with "Stay on this site", other hosts. */
+  shouldAllowNavigation(viewId: number, url: string): boolean;
+}
+
+interface Dependencies {
+  storage: StorageStore;
+  page: PageStore;
+  notices: NoticeStore;
+  deadlines: DeadlineGroup;
+}
+
+export function createNavigationPolicy({
+  storage,
+  page,
+  notices,
+  deadlines,
+}: Dependencies): NavigationPolicy {
+  const returnToSite = deadlines.create(page.reload);
+
+  /** The site is the saved address's host and the host that it redirects to. */
+  function isOffSite(view: PageViewState, url: string): boolean {
+    if (!storage.getValues().navigationRestricted || view.landingUrl === null) {
+      return false;
+    }
+    const hostname = getHostname(url);
+    return (
+      hostname !== null &&
+      hostname !== getHostname(view.url) &&
+      hostname !== getHostname(view.landingUrl)
+    );
+  }
+
+  return {
+    start() {
+      // Android does not ask before a form's POST, so it is undone afterwards.
+      watchState(
+        page,
+        state => state.visibleView,
+        view => {
+          if (view && isOffSite(view, view.currentUrl)) {
+            notices.show('navigationBlocked');
+            returnToSite.schedule(RETURN_DELAY_MS);
+          }
+        },
+      );
+    },
+    shouldAllowNavigation(viewId, url) {
+      if (INLINE_SCHEME_PATTERN.test(url)) {
+        return true;
+      }
+      const view = findView(page.getState(), viewId);
+      if (!view || getHostname(url) === null) {
+        return false;
+      }
+      if (isOffSite(view, url)) {
+        notices.show('navigationBlocked');
+        return false;
+      }
+      return true;
+    },
+  };
+}

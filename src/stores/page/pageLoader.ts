@@ -1,0 +1,190 @@
+import type { StoreApi } from 'zustand/vanilla';
+import { MINUTE_MS, SECOND_MS } from '../../constants/limits';
+import type { PageFailureCause, PageViewEvent } from '../../types/page';
+import type { DeadlineGroup } from '../../utils/createDeadlineGroup';
+import { getRetryDelayMs } from '../../utils/getRetryDelayMs';
+import type { EnvironmentStore } from '../environmentStore';
+import { findView, type PageState, type PageViewState } from './pageState';
+
+const LOAD_TIMEOUT_MS = 30 * SECOND_MS;
+const GATEWAY_ERROR_STATUSES = [502, 503, 504];
+const GATEWAY_ERROR_REFRESH_MS = 30 * SECOND_MS;
+/** A crash this soon after the previous one counts as a repeated crash. */
+const CRASH_SERIES_INTERVAL_MS = 5 * MINUTE_MS;
+
+/** Runs load attempts: their timeout, their outcome and the retry backoff. */
+export interface PageLoader {
+  /** Starts an attempt in a hidden view, replacing any attempt in progress. */
+  load(): void;
+  /** Loads as if no attempt had failed. */
+  restart(): void;
+  /** Unmounts every view, and stops retrying until the next load. */
+  unload(): void;
+  handleViewEvent(viewId: number, event: PageViewEvent): void;
+}
+
+interface Dependencies {
+  store: StoreApi<PageState>;
+  environment: EnvironmentStore;
+  deadlines: DeadlineGroup;
+  /** Returns null while nothing may be loaded. */
+  getTargetUrl(): string | null;
+}
+
+export function createPageLoader({
+  store,
+  environment,
+  deadlines,
+  getTargetUrl,
+}: Dependencies): PageLoader {
+  const loadTimeout = deadlines.create(handleLoadTimeout);
+  const nextLoad = deadlines.create(load);
+  let lastViewId = 0;
+  let retryAttempt = 0;
+  let crashCount = 0;
+  let lastCrashAt = -Infinity;
+
+  function load(): void {
+    const url = getTargetUrl();
+    if (url === null) {
+      unload();
+      return;
+    }
+    nextLoad.cancel();
+    loadTimeout.schedule(LOAD_TIMEOUT_MS);
+    lastViewId += 1;
+    store.setState({
+      pendingView: { id: lastViewId, url, landingUrl: null, currentUrl: url },
+    });
+  }
+
+  function restart(): void {
+    retryAttempt = 0;
+    load();
+    store.setState({ failure: null });
+  }
+
+  function unload(): void {
+    nextLoad.cancel();
+    loadTimeout.cancel();
+    store.setState({
+      visibleView: null,
+      pendingView: null,
+      failure: null,
+      httpErrorStatus: null,
+    });
+  }
+
+  function scheduleRetry(
+    cause: PageFailureCause,
+    url: string,
+    delayMs: number,
+  ): void {
+    loadTimeout.cancel();
+    nextLoad.schedule(delayMs);
+    store.setState({
+      pendingView: null,
+      failure: { cause, url, retryAt: performance.now() + delayMs },
+    });
+  }
+
+  function handleLoadTimeout(): void {
+    const { pendingView } = store.getState();
+    if (pendingView?.landingUrl) {
+      handleSuccess(pendingView, null);
+    } else if (pendingView) {
+      handleFailure(pendingView, 'timeout', pendingView.url);
+    }
+  }
+
+  function handleCommit(view: PageViewState, url: string): void {
+    const slot =
+      view === store.getState().pendingView ? 'pendingView' : 'visibleView';
+    store.setState({
+      [slot]: { ...view, landingUrl: view.landingUrl ?? url, currentUrl: url },
+    });
+  }
+
+  function handleSuccess(
+    view: PageViewState,
+    httpErrorStatus: number | null,
+  ): void {
+    if (view === store.getState().pendingView) {
+      loadTimeout.cancel();
+      retryAttempt = 0;
+      store.setState({
+        visibleView: view,
+        pendingView: null,
+        failure: null,
+        loadedAt: performance.now(),
+        isTouched: false,
+      });
+    }
+    store.setState({ httpErrorStatus });
+
+    const { pendingView, failure } = store.getState();
+    if (pendingView || failure) {
+      return;
+    }
+    if (GATEWAY_ERROR_STATUSES.some(status => status === httpErrorStatus)) {
+      nextLoad.schedule(GATEWAY_ERROR_REFRESH_MS);
+    } else {
+      nextLoad.cancel();
+    }
+  }
+
+  function handleFailure(
+    view: PageViewState,
+    cause: PageFailureCause,
+    url: string,
+  ): void {
+    const { visibleView, pendingView, failure } = store.getState();
+    if (view === visibleView) {
+      store.setState({ visibleView: null, httpErrorStatus: null });
+      if (pendingView || failure) {
+        // An attempt is running or scheduled already.
+        return;
+      }
+    }
+    scheduleRetry(
+      environment.getState().isConnected ? cause : 'noNetwork',
+      url,
+      getRetryDelayMs(retryAttempt),
+    );
+    retryAttempt += 1;
+  }
+
+  function handleCrash(view: PageViewState): void {
+    const isRepeated =
+      performance.now() - lastCrashAt < CRASH_SERIES_INTERVAL_MS;
+    lastCrashAt = performance.now();
+    crashCount = isRepeated ? crashCount + 1 : 0;
+    // All views share one renderer.
+    unload();
+    if (isRepeated) {
+      scheduleRetry('crash', view.url, getRetryDelayMs(crashCount - 1));
+    } else {
+      load();
+    }
+  }
+
+  function handleViewEvent(viewId: number, event: PageViewEvent): void {
+    // A view that has been replaced can still deliver events.
+    const view = findView(store.getState(), viewId);
+    if (!view) {
+      return;
+    }
+    switch (event.type) {
+      case 'committed':
+        return handleCommit(view, event.url);
+      case 'loaded':
+        return handleSuccess(view, event.httpErrorStatus);
+      case 'failed':
+        return handleFailure(view, event.cause, view.url);
+      case 'crashed':
+        return handleCrash(view);
+    }
+  }
+
+  return { load, restart, unload, handleViewEvent };
+}
