@@ -1,0 +1,123 @@
+import { Buffer } from 'buffer';
+import { createParser, type RequestHead } from './createParser';
+import {
+  BODY_TOO_LARGE,
+  findFramingError,
+  HEAD_TOO_LARGE,
+  MALFORMED_REQUEST,
+  TLS_UNSUPPORTED,
+} from './framingErrors';
+import { MAX_BODY_BYTES, MAX_HEAD_BYTES } from './limits';
+import type { HttpRequest, HttpResponse } from './messages';
+
+const LINE_FEED = 0x0a;
+const TLS_HANDSHAKE_RECORD = 0x16;
+
+/** After `onRequest` or `onError`, no further method is called. */
+export interface RequestListener {
+  /** The client waits for `100 Continue` before it sends its body. */
+  onContinueExpected(): void;
+  onRequest(request: HttpRequest): void;
+  onError(response: HttpResponse): void;
+}
+
+export interface RequestReader {
+  /** The result does not depend on how the bytes are split between calls. */
+  read(bytes: Uint8Array): void;
+}
+
+/** Reads one request within the size limits, and ignores what follows it. */
+export function createRequestReader(listener: RequestListener): RequestReader {
+  const input = Buffer.alloc(MAX_HEAD_BYTES + MAX_BODY_BYTES);
+  const body = Buffer.alloc(MAX_BODY_BYTES);
+  let inputLength = 0;
+  let parsedLength = 0;
+  let headLength = 0;
+  let bodyLength = 0;
+  let head: RequestHead | null = null;
+  let isDone = false;
+
+  const parser = createParser({
+    onHead(parsedHead) {
+      if (head === null) {
+        head = parsedHead;
+        headLength = inputLength;
+        checkHead(head);
+      }
+    },
+    onBody(bytes) {
+      body.set(bytes, bodyLength);
+      bodyLength += bytes.length;
+    },
+    onComplete() {
+      if (head && !isDone) {
+        isDone = true;
+        listener.onRequest({
+          method: head.method,
+          path: head.path,
+          authorization: head.authorization,
+          body: body.toString('utf8', 0, bodyLength),
+        });
+      }
+    },
+  });
+
+  function fail(response: HttpResponse): void {
+    if (!isDone) {
+      isDone = true;
+      listener.onError(response);
+    }
+  }
+
+  function checkHead(parsedHead: RequestHead): void {
+    const framingError = findFramingError(parsedHead);
+    if (framingError) {
+      fail(framingError);
+    } else if (parsedHead.expectsContinue) {
+      listener.onContinueExpected();
+    }
+  }
+
+  function parseInput(): void {
+    const length = inputLength - parsedLength;
+    if (parser.execute(input, parsedLength, length) instanceof Error) {
+      fail(MALFORMED_REQUEST);
+    }
+    parsedLength = inputLength;
+  }
+
+  /** Parses at each line end, so that `headLength` is exact. */
+  function readHeadByte(byte: number): void {
+    if (inputLength === MAX_HEAD_BYTES) {
+      fail(HEAD_TOO_LARGE);
+    } else if (inputLength === 0 && byte === TLS_HANDSHAKE_RECORD) {
+      fail(TLS_UNSUPPORTED);
+    } else {
+      input[inputLength++] = byte;
+      if (byte === LINE_FEED) {
+        parseInput();
+      }
+    }
+  }
+
+  function read(bytes: Uint8Array): void {
+    let index = 0;
+    while (index < bytes.length && !head && !isDone) {
+      readHeadByte(bytes[index++]);
+    }
+    if (!head || isDone) {
+      return;
+    }
+    while (index < bytes.length && inputLength < headLength + MAX_BODY_BYTES) {
+      input[inputLength++] = bytes[index++];
+    }
+    if (inputLength >= headLength + (head.contentLength ?? 0)) {
+      parseInput();
+    }
+    if (index < bytes.length) {
+      fail(BODY_TOO_LARGE);
+    }
+  }
+
+  return { read };
+}
