@@ -1,0 +1,18 @@
+import { BackHandler } from 'react-native';
+import type { BackButton } from '../types/services';
+
+export function createBackButton(): BackButton {
+  return {
+    subscribe(listener) {
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => {
+          listener();
+          // Marks the press as handled. Otherwise Android finishes the activity.
+          return true;
+        },
+      );
+      return () => subscription.remove();
+    },
+  };
+}
