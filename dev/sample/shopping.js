@@ -1,0 +1,7 @@
+document.querySelector('form').addEventListener('submit', event => {
+  event.preventDefault();
+  const item = document.createElement('li');
+  item.textContent = event.target.elements.itemName.value;
+  document.querySelector('ul').append(item);
+  event.target.reset();
+});
