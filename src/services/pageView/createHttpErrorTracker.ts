@@ -14,6 +14,7 @@ export interface HttpErrorTracker {
   recordFinish(): void;
   /** True between the error response for `url` and the commit of its document. */
   isAwaitingCommit(url: string): boolean;
+  hasFinished(): boolean;
   /** The 4xx or 5xx status of the latest document, or null. */
   getStatus(): number | null;
 }
@@ -48,6 +49,7 @@ export function createHttpErrorTracker(): HttpErrorTracker {
       response !== null &&
       response.committedUrl === null &&
       isSameResource(response.url, url),
+    hasFinished: () => response?.hasFinished ?? false,
     getStatus: () => response?.status ?? null,
   };
 }

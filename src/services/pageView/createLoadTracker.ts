@@ -68,6 +68,7 @@ export function createLoadTracker(
   function handleCommit(url: string, isLoading: boolean): void {
     const isErrorResponse = httpErrors.isAwaitingCommit(url);
     const cancelled = isErrorResponse ? null : getRecentCancellation(url);
+    const isReportedByFinish = isErrorResponse && httpErrors.hasFinished();
     httpErrors.recordCommit(url);
     queue.cancel('failed');
     cancellation = null;
@@ -76,7 +77,7 @@ export function createLoadTracker(
       if (!isLoading) {
         handleFullProgress();
       }
-    } else {
+    } else if (!isReportedByFinish) {
       state = { phase: 'committed', url, isLoadReported: false };
       queue.schedule({ type: 'committed', url });
     }

@@ -1,0 +1,76 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+const PROJECT_DIRECTORY = path.join(__dirname, '../..');
+const LIBRARY_DIRECTORY = path.join(
+  PROJECT_DIRECTORY,
+  'node_modules/react-native-webview',
+);
+
+/** Returns an installed Android source file without comments, on one line. */
+function readSource(fileName: string) {
+  const sourcePath = path.join(
+    LIBRARY_DIRECTORY,
+    'android/src/main/java/com/reactnativecommunity/webview',
+    fileName,
+  );
+  return readFileSync(sourcePath, 'utf8')
+    .replace(/^\s*\/\/.*$/gm, '')
+    .replace(/\s+/g, ' ');
+}
+
+test('the patch is for the installed version', () => {
+  const { version } = JSON.parse(
+    readFileSync(path.join(LIBRARY_DIRECTORY, 'package.json'), 'utf8'),
+  );
+  expect(readdirSync(path.join(PROJECT_DIRECTORY, 'patches'))).toContain(
+    `react-native-webview+${version}.patch`,
+  );
+});
+
+test.each([
+  ['onPermissionRequest', 'request.deny();'],
+  ['onShowFileChooser', 'filePathCallback.onReceiveValue(null); return true;'],
+  ['onJsAlert', 'result.confirm(); return true;'],
+  ['onJsConfirm', 'result.cancel(); return true;'],
+  ['onJsPrompt', 'result.cancel(); return true;'],
+  ['onJsBeforeUnload', 'result.confirm(); return true;'],
+])('the whole body of %s is "%s"', (methodName, expectedBody) => {
+  const methodPattern = new RegExp(
+    `@Override public \\w+ ${methodName}\\([^)]*\\) \\{ (.*?) \\}`,
+  );
+  expect(readSource('RNCWebChromeClient.java').match(methodPattern)?.[1]).toBe(
+    expectedBody,
+  );
+});
+
+test('no download listener is set', () => {
+  expect(readSource('RNCWebViewManager.kt')).not.toContain('DownloadListener');
+});
+
+test('the base color of a page is opaque', () => {
+  expect(readSource('RNCWebViewWrapper.kt')).toContain(
+    'webView.setBackgroundColor(Color.WHITE)',
+  );
+});
+
+test('a main frame error hides the web view', () => {
+  expect(readSource('RNCWebViewClient.java')).toMatch(
+    /if \(request\.isForMainFrame\(\)[^{]*\{ webView\.setVisibility\(View\.INVISIBLE\); \}/,
+  );
+});
+
+test('only a string message is read', () => {
+  expect(readSource('RNCWebView.java')).toMatch(
+    /getType\(\) == WebMessageCompat\.TYPE_STRING\) \{ RNCWebView\.this\.onMessage\(message\.getData\(\)/,
+  );
+});
+
+test.each([
+  ['RNCWebChromeClient.java', 'android.webkit.JsPromptResult'],
+  ['RNCWebChromeClient.java', 'android.webkit.JsResult'],
+  ['RNCWebViewClient.java', 'android.view.View'],
+  ['RNCWebViewClient.java', 'android.webkit.WebResourceError'],
+])('%s imports %s', (fileName, className) => {
+  expect(readSource(fileName)).toContain(`import ${className};`);
+});
