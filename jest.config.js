@@ -17,6 +17,8 @@ module.exports = {
     {
       displayName: 'e2e',
       testEnvironment: 'node',
+      globalSetup: '<rootDir>/test/e2e/support/globalSetup.ts',
+      globalTeardown: '<rootDir>/test/e2e/support/globalTeardown.ts',
       testMatch: ['<rootDir>/test/e2e/**/*.test.ts'],
       modulePathIgnorePatterns: ['<rootDir>/build/'],
     },
