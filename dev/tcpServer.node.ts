@@ -19,7 +19,7 @@ export function createNodeTcpServer(): NodeTcpServer {
   const portsByServer = new Map<Server, number>();
   const sockets = new Set<Socket>();
 
-  function acceptSocket(socket: Socket, options: TcpListenOptions) {
+  function acceptSocket(socket: Socket, options: TcpListenOptions): void {
     sockets.add(socket);
     const listener = options.onConnection({
       remoteAddress: socket.remoteAddress ?? LOOPBACK_ADDRESS,
@@ -44,7 +44,7 @@ export function createNodeTcpServer(): NodeTcpServer {
     });
   }
 
-  function closeServer(server: Server) {
+  function closeServer(server: Server): void {
     // The port is released at once. The callback would wait for open connections.
     if (portsByServer.delete(server)) {
       server.close();
