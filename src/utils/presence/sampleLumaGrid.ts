@@ -17,6 +17,16 @@ export interface LumaPlane {
   bytesPerRow: number;
 }
 
+/** Returns `count` evenly spaced pixel coordinates below `length`. */
+function getSampleCoordinates(count: number, length: number): number[] {
+  'worklet';
+  const coordinates: number[] = [];
+  for (let index = 0; index < count; index++) {
+    coordinates.push(Math.floor(((index + 0.5) * length) / count));
+  }
+  return coordinates;
+}
+
 /**
  * Reduces a frame to the mean luma of each grid cell. It reads a fixed number
  * of evenly spaced pixels, so its cost does not depend on the resolution.
@@ -24,28 +34,24 @@ export interface LumaPlane {
 export function sampleLumaGrid(plane: LumaPlane): LumaGrid {
   'worklet';
   const { luma, width, height, bytesPerRow } = plane;
-  const side = SAMPLES_PER_CELL_SIDE;
-  const columnCount = GRID_COLUMN_COUNT;
-  const rowCount = GRID_ROW_COUNT;
-
-  function getSampleOffsets(count: number, length: number): number[] {
-    const offsets: number[] = [];
-    for (let index = 0; index < count; index++) {
-      offsets.push(Math.floor(((index + 0.5) * length) / count));
-    }
-    return offsets;
+  const byteCount = (height - 1) * bytesPerRow + width;
+  if (luma.length < byteCount) {
+    throw new RangeError(
+      `luma has ${luma.length} bytes, but the frame needs ${byteCount}`,
+    );
   }
-  const xOffsets = getSampleOffsets(columnCount * side, width);
-  const yOffsets = getSampleOffsets(rowCount * side, height);
 
+  const side = SAMPLES_PER_CELL_SIDE;
+  const sampleXs = getSampleCoordinates(GRID_COLUMN_COUNT * side, width);
+  const sampleYs = getSampleCoordinates(GRID_ROW_COUNT * side, height);
   const cells: number[] = [];
-  for (let row = 0; row < rowCount; row++) {
-    for (let column = 0; column < columnCount; column++) {
+  for (let top = 0; top < sampleYs.length; top += side) {
+    for (let left = 0; left < sampleXs.length; left += side) {
       let sum = 0;
-      for (let y = row * side; y < (row + 1) * side; y++) {
-        const rowStart = yOffsets[y] * bytesPerRow;
-        for (let x = column * side; x < (column + 1) * side; x++) {
-          sum += luma[rowStart + xOffsets[x]];
+      for (let y = top; y < top + side; y++) {
+        const rowOffset = sampleYs[y] * bytesPerRow;
+        for (let x = left; x < left + side; x++) {
+          sum += luma[rowOffset + sampleXs[x]];
         }
       }
       cells.push(sum / (side * side));
