@@ -32,6 +32,7 @@ export function createBackgroundModel(firstCells: number[]): BackgroundModel {
   /** Mean absolute errors: of each cell, and of a typical cell. */
   const cellNoise = firstCells.map(() => 0);
   let frameNoise = 0;
+  const fitWeights = firstCells.map(() => 1);
   let frameCount = 0;
 
   function findChangedCells(errors: number[], brightness: number): boolean[] {
@@ -59,8 +60,7 @@ export function createBackgroundModel(firstCells: number[]): BackgroundModel {
     brightness: number,
     isSettling: boolean,
   ): boolean[] {
-    const weights = cellNoise.map(noise => 1 / ((noise + 1) * (noise + 1)));
-    const expected = fitExposureCurve(background, cells, weights);
+    const expected = fitExposureCurve(background, cells, fitWeights);
     const errors = cells.map((luma, index) => Math.abs(luma - expected[index]));
     const changedCells = findChangedCells(errors, brightness);
 
@@ -74,6 +74,10 @@ export function createBackgroundModel(firstCells: number[]): BackgroundModel {
       if (isSettling || !changedCells[index]) {
         cellNoise[index] += cellRate * (errors[index] - cellNoise[index]);
       }
+      // Noisy and changed cells say little about the next frame's exposure.
+      const deviation =
+        1 + (changedCells[index] ? errors[index] : cellNoise[index]);
+      fitWeights[index] = 1 / (deviation * deviation);
     }
 
     const rate = isSettling ? SETTLING_BACKGROUND_RATE : BACKGROUND_RATE;
