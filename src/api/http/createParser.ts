@@ -1,8 +1,5 @@
 import { HTTPParser, type OnHeadersCompleteParser } from 'http-parser-js';
 
-// The default, 'ascii', clears the high bit, which turns some UTF-8 bytes into CR.
-HTTPParser.encoding = 'latin1';
-
 const HEADER_NAME_PATTERN = /^[\w!#$%&'*+.^`|~-]+:/;
 const RELEVANT_HEADER_PATTERN =
   /^(?:authorization|content-length|expect|transfer-encoding):/i;

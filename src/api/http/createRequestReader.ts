@@ -1,4 +1,5 @@
 import { Buffer } from 'buffer';
+import { createInputBuffer } from './createInputBuffer';
 import { createParser, type RequestHead } from './createParser';
 import {
   BODY_TOO_LARGE,
@@ -28,7 +29,7 @@ export interface RequestReader {
 
 /** Reads one request within the size limits, and ignores what follows it. */
 export function createRequestReader(listener: RequestListener): RequestReader {
-  const input = Buffer.alloc(MAX_HEAD_BYTES + MAX_BODY_BYTES);
+  const input = createInputBuffer(MAX_HEAD_BYTES + MAX_BODY_BYTES);
   const body = Buffer.alloc(MAX_BODY_BYTES);
   let inputLength = 0;
   let parsedLength = 0;
@@ -100,22 +101,26 @@ export function createRequestReader(listener: RequestListener): RequestReader {
     }
   }
 
-  function read(bytes: Uint8Array): void {
-    let index = 0;
-    while (index < bytes.length && !head && !isDone) {
-      readHeadByte(bytes[index++]);
-    }
-    if (!head || isDone) {
-      return;
-    }
-    while (index < bytes.length && inputLength < headLength + MAX_BODY_BYTES) {
-      input[inputLength++] = bytes[index++];
-    }
-    if (inputLength >= headLength + (head.contentLength ?? 0)) {
+  function readBodyBytes(bytes: Uint8Array, contentLength = 0): void {
+    const allowedLength = headLength + MAX_BODY_BYTES - inputLength;
+    input.set(bytes.subarray(0, allowedLength), inputLength);
+    inputLength += Math.min(bytes.length, allowedLength);
+    if (inputLength >= headLength + contentLength) {
       parseInput();
     }
-    if (index < bytes.length) {
+    if (bytes.length > allowedLength) {
       fail(BODY_TOO_LARGE);
+    }
+  }
+
+  function read(bytes: Uint8Array): void {
+    const byteCount = bytes.length;
+    let index = 0;
+    while (index < byteCount && !head && !isDone) {
+      readHeadByte(bytes[index++]);
+    }
+    if (head && !isDone) {
+      readBodyBytes(bytes.subarray(index), head.contentLength);
     }
   }
 

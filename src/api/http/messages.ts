@@ -34,6 +34,10 @@ export const CONTINUE_BYTES: Uint8Array = Buffer.from(
   'HTTP/1.1 100 Continue\r\n\r\n',
 );
 
+const HEAD_END_BYTES = Buffer.from(
+  'Content-Type: application/json\r\nCache-Control: no-store\r\nConnection: close\r\n\r\n',
+);
+
 export function createErrorResponse(
   status: HttpResponse['status'],
   error: string,
@@ -49,18 +53,10 @@ export function encodeResponse(
 ): Uint8Array {
   const bodyBytes = Buffer.from(`${JSON.stringify(body)}\n`);
   const headerLines = Object.entries({
-    'Content-Type': 'application/json',
     'Content-Length': bodyBytes.length,
-    'Cache-Control': 'no-store',
-    Connection: 'close',
     ...headers,
   }).map(([name, value]) => `${name}: ${value}\r\n`);
-  const headBytes = Buffer.from(
-    `HTTP/1.1 ${status} ${REASON_PHRASES[status]}\r\n${headerLines.join(
-      '',
-    )}\r\n`,
-  );
-  return requestMethod === 'HEAD'
-    ? headBytes
-    : Buffer.concat([headBytes, bodyBytes]);
+  const statusLine = `HTTP/1.1 ${status} ${REASON_PHRASES[status]}\r\n`;
+  const head = [Buffer.from(statusLine + headerLines.join('')), HEAD_END_BYTES];
+  return Buffer.concat(requestMethod === 'HEAD' ? head : [...head, bodyBytes]);
 }
