@@ -12,6 +12,7 @@ export const colors = {
   text: '#ffffff',
   secondaryText: '#a3a3a8',
   softText: '#dcdce0',
+  placeholder: '#85858b',
   accent: '#2ed373',
   onAccent: '#04210f',
   accentTint: 'rgba(46, 211, 115, 0.13)',
@@ -20,9 +21,12 @@ export const colors = {
   black: '#000000',
   scrim: 'rgba(0, 0, 0, 0.6)',
   pill: 'rgba(0, 0, 0, 0.92)',
+  photoPill: 'rgba(0, 0, 0, 0.45)',
   pillBorder: 'rgba(255, 255, 255, 0.12)',
   pillDivider: 'rgba(255, 255, 255, 0.2)',
 } as const;
+
+export type ColorName = keyof typeof colors;
 
 /** Android finds a font by file name, so each weight is a family of its own. */
 export const fonts = {

@@ -134,6 +134,7 @@ export function createStores(services: Services): Stores {
     settingsActions: createSettingsActions({
       ...core,
       apiToken,
+      entitlement,
       page,
       pinPrompt,
       screen,

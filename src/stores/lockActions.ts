@@ -33,22 +33,18 @@ export function createLockActions({
   confirmation,
   notices,
 }: Dependencies): LockActions {
-  function isAvailable(lockMode: LockMode): boolean {
-    return (
-      lockMode === 'none' ||
-      (isProActive(storage.getValues()) &&
-        (lockMode === 'pinning' || lock.getState().isDeviceOwner))
-    );
-  }
-
   return {
     async chooseMode(lockMode) {
+      if (lockMode !== 'none' && !isProActive(storage.getValues())) {
+        return;
+      }
+      if (lockMode === 'deviceOwner' && !lock.getState().isDeviceOwner) {
+        notices.show('deviceOwnerUnavailable');
+        return;
+      }
       const storedMode = storage.getValues().lockMode;
       const isWeaker = LOCK_STRENGTHS[lockMode] < LOCK_STRENGTHS[storedMode];
       if (isWeaker && !(await pinPrompt.requestPin())) {
-        return;
-      }
-      if (!isAvailable(lockMode)) {
         return;
       }
       if (lockMode === storedMode) {

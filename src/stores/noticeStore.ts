@@ -21,6 +21,7 @@ export type Notice =
   | 'pinChanged'
   | 'pinRemoved'
   | 'tokenRegenerated'
+  | 'deviceOwnerUnavailable'
   | 'deviceOwnerRemoved'
   | 'deviceOwnerFailed';
 

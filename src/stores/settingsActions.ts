@@ -4,6 +4,7 @@ import type { Clipboard, SiteData } from '../types/services';
 import { parsePageUrl, type PageUrlError } from '../utils/pageUrl';
 import { applyTimeout } from '../utils/timing';
 import type { ConfirmationStore } from './confirmationStore';
+import type { EntitlementRules } from './entitlementRules';
 import type { NoticeStore } from './noticeStore';
 import type { PageStore } from './page/pageStore';
 import type { PinPromptStore } from './pin/pinPromptStore';
@@ -21,6 +22,7 @@ export interface SettingsActions {
   /** Resolves the reason if `input` is rejected; the saved address then stays. */
   submitAddress(input: string): Promise<PageUrlError | null>;
   clearSiteData(): Promise<void>;
+  startTrial(): Promise<void>;
   copyText(text: string): void;
   /** Asks for a stored PIN, unless it was entered to open Settings. */
   authorizeTokenAccess(): Promise<boolean>;
@@ -31,6 +33,7 @@ interface Dependencies {
   storage: StorageStore;
   page: PageStore;
   screen: ScreenStore;
+  entitlement: EntitlementRules;
   apiToken: ApiTokenStore;
   pinPrompt: PinPromptStore;
   confirmation: ConfirmationStore;
@@ -43,6 +46,7 @@ export function createSettingsActions({
   storage,
   page,
   screen,
+  entitlement,
   apiToken,
   pinPrompt,
   confirmation,
@@ -84,6 +88,12 @@ export function createSettingsActions({
           { success: 'siteDataCleared', failure: 'siteDataFailed' },
         );
       }
+    },
+    async startTrial() {
+      await notices.report(entitlement.startTrial(), {
+        success: 'trialStarted',
+        failure: 'saveFailed',
+      });
     },
     copyText(text) {
       clipboard.setText(text);

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, motion, radii, sizes } from '../constants/theme';
+
+interface SheetProps {
+  isOpen: boolean;
+  onDismiss(): void;
+  children: ReactNode;
+}
+
+export function Sheet({ isOpen, onDismiss, children }: SheetProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      isVisible={isOpen}
+      // A second window could bring the system bars back.
+      coverScreen={false}
+      backdropOpacity={0.6}
+      animationInTiming={motion.slideMs}
+      animationOutTiming={motion.slideMs}
+      backdropTransitionInTiming={motion.slideMs}
+      backdropTransitionOutTiming={motion.slideMs}
+      swipeDirection="down"
+      propagateSwipe
+      onSwipeComplete={onDismiss}
+      onBackdropPress={onDismiss}
+      onBackButtonPress={onDismiss}
+      style={styles.modal}
+    >
+      <View
+        role="dialog"
+        aria-modal
+        style={[styles.sheet, { paddingBottom: insets.bottom }]}
+      >
+        <View style={styles.handle} />
+        <ScrollView contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: 0, alignItems: 'center', justifyContent: 'flex-end' },
+  sheet: {
+    width: '100%',
+    maxWidth: sizes.sheetMaxWidth,
+    maxHeight: '96%',
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.sheet,
+  },
+  handle: {
+    width: 40,
+    height: 4,
+    marginTop: 12,
+    marginBottom: 22,
+    alignSelf: 'center',
+    borderRadius: radii.round,
+    backgroundColor: colors.track,
+  },
+  content: { paddingHorizontal: 28, paddingBottom: 28 },
+});
