@@ -45,7 +45,7 @@ const testFiles = ['*.test.ts', '*.test.tsx'];
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['build/', 'android/', '!.eslintrc.js'],
+  ignorePatterns: ['/build/', '/android/', '!.eslintrc.js'],
   rules: {
     '@typescript-eslint/no-explicit-any': 'error',
   },
