@@ -5,6 +5,10 @@ import type { ScenarioName } from '../../../dev/scenarios';
 const TEST_TIMEOUT_MS = 120_000;
 const STEP_TIMEOUT_MS = 45_000;
 
+/** react-native-modal causes both, and only under react-native-web. */
+const LIBRARY_ERROR_PATTERN =
+  /^(BackHandler is not supported on web|Accessing element\.ref was removed)/;
+
 export const PREVIEW_URL = process.env.PREVIEW_URL ?? '';
 export const SAMPLE_URL = `${PREVIEW_URL}/sample/`;
 export const VIEWPORT = { width: 1280, height: 800 };
@@ -12,7 +16,7 @@ export const VIEWPORT = { width: 1280, height: 800 };
 export interface PreviewBrowser {
   /** Opens a new tablet: a browser profile with no cookies and no storage. */
   openPreview(scenario: ScenarioName): Promise<Page>;
-  /** The console errors and uncaught errors of the current test. */
+  /** The current test's console errors and uncaught errors, less known library ones. */
   getErrors(): string[];
 }
 
@@ -39,7 +43,7 @@ export function setUpPreviewBrowser(): PreviewBrowser {
   afterAll(() => browser.close());
 
   return {
-    getErrors: () => errors,
+    getErrors: () => errors.filter(text => !LIBRARY_ERROR_PATTERN.test(text)),
 
     async openPreview(scenario) {
       const context = await browser.newContext({ viewport: VIEWPORT });
