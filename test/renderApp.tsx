@@ -1,4 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
 import { Dimensions } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../src/App';
@@ -16,6 +17,8 @@ const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 export interface RenderOptions extends LaunchOptions {
   /** In dp. Default: a tablet in landscape. */
   windowSize?: { width: number; height: number };
+  /** Called for each React commit inside the app. */
+  onCommit?(): void;
 }
 
 /**
@@ -50,7 +53,7 @@ export async function renderApp(
   options: RenderOptions = {},
 ): Promise<StartedStores> {
   const device = await prepareDevice(options);
-  const { windowSize = TABLET_WINDOW_SIZE } = options;
+  const { windowSize = TABLET_WINDOW_SIZE, onCommit = () => {} } = options;
   const metrics = { ...windowSize, scale: 1, fontScale: 1 };
   await runInAct(() => Dimensions.set({ window: metrics, screen: metrics }));
 
@@ -61,7 +64,9 @@ export async function renderApp(
     // Jest has no native view that measures the insets, so they are given here.
     render(
       <SafeAreaProvider initialMetrics={{ frame, insets: NO_INSETS }}>
-        <App services={services} stores={stores} />
+        <Profiler id="app" onRender={onCommit}>
+          <App services={services} stores={stores} />
+        </Profiler>
       </SafeAreaProvider>,
     );
     await runInAct(() => {});
