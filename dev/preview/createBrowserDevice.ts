@@ -24,6 +24,7 @@ export interface BrowserDevice {
 export function createBrowserDevice(): BrowserDevice {
   const device = createFakeDevice();
   device.network.setLanAddress(PREVIEW_HOST);
+  device.deviceInfo.locale = navigator.language;
   const pageViews = createBrowserPageViews(device.network);
   const tcpServer = createBrowserTcpServer();
   const { clipboard, siteData } = device.services;

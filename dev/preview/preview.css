@@ -12,6 +12,11 @@ body,
   isolation: isolate;
 }
 
+/* Android draws no focus ring; the app's fields color their own border. */
+#app input {
+  outline: none;
+}
+
 /* A page's prefers-color-scheme follows the color-scheme of its iframe. */
 .page-view {
   position: absolute;

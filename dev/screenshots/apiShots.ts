@@ -20,6 +20,11 @@ function createButtonStep(...buttons: string[]): (page: Page) => Promise<void> {
   };
 }
 
+/** The socket fails at once, and the next attempt finds the port in use. */
+const occupyPort = createSectionStep(API, () =>
+  window.preview.controls.isPortInUse.set(true),
+);
+
 export const API_SHOTS: Shot[] = [
   createApiShot(
     'listening',
@@ -41,10 +46,11 @@ export const API_SHOTS: Shot[] = [
       window.preview.controls.hasLanAddress.set(false),
     ),
   ),
-  createApiShot(
-    'port-in-use',
-    createSectionStep(API, () => window.preview.controls.isPortInUse.set(true)),
-  ),
+  createApiShot('cannot-listen', occupyPort),
+  createApiShot('port-in-use', async page => {
+    await occupyPort(page);
+    await page.getByText('choose another port').waitFor();
+  }),
   createApiShot('invalid-port', async page => {
     await openSection(page, API);
     await page.getByRole('textbox', { name: 'Port' }).fill('80');

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes } from '../constants/theme';
+import { useLayout } from '../hooks/useLayout';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { PressArea } from './PressArea';
@@ -25,6 +26,8 @@ export function SegmentedControl<Value extends string>({
   selectedValue,
   onSelect,
 }: SegmentedControlProps<Value>): ReactNode {
+  // On a phone, the longest label needs more than an equal share.
+  const { isCompact } = useLayout();
   return (
     <View role="radiogroup" aria-label={label} style={styles.control}>
       {segments.map(segment => {
@@ -38,7 +41,11 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             disabled={segment.isDisabled}
             onPress={() => onSelect(segment.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              !isCompact && styles.equalWidth,
+              isSelected && styles.selected,
+            ]}
           >
             {segment.icon && (
               <Icon name={segment.icon} size={18} color={color} />
@@ -79,6 +86,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.background,
   },
+  equalWidth: { flexBasis: 0 },
   selected: { borderColor: colors.accent, backgroundColor: colors.card },
   label: { flexShrink: 1 },
 });

@@ -109,7 +109,7 @@ export const strings = {
     idleReturn: 'Return to start page',
     idleReturnHint: 'After someone has used it and walked away',
     refresh: 'Refresh',
-    refreshHint: 'Never while the page is in use',
+    refreshHint: 'Reloads regularly, but not during use',
     stayOnSite: 'Stay on this site',
     stayOnSiteHint: 'Blocks links to other sites. Sign in first.',
   },
@@ -144,8 +144,21 @@ export const strings = {
     tap: 'Wake with a tap',
     camera: 'Wake with the camera',
     privacy: 'Images are never recorded or uploaded',
-    explanation:
-      'The camera runs only during standby. It notices someone walking up or the light going on. Images are never recorded or uploaded.',
+    explanationGroup: 'How the camera works',
+    explanations: {
+      wakes: [
+        'It notices movement',
+        'Someone walking up, or the light going on',
+      ],
+      ignores: [
+        'It ignores the background',
+        'Changing daylight, a running television, the light going off',
+      ],
+      privacy: [
+        'It runs only during standby',
+        'Images are never recorded or uploaded',
+      ],
+    },
     statuses: {
       on: 'On',
       off: 'Off',
@@ -156,8 +169,8 @@ export const strings = {
     },
     standbyEnabled: (delay: string) => `standby now starts after ${delay}`,
     standbyNever: 'standby is set to Never in Display',
-    override: 'Your hub switched the camera off',
-    overrideHint: 'A tap still wakes the panel',
+    override: 'Use the camera anyway',
+    overrideHint: 'Your hub can turn it off again',
     clearOverride: 'Clear override',
     permission: 'Allow the camera in Android settings',
     permissionHint: 'Apps › Sconce › Permissions',
@@ -212,7 +225,7 @@ export const strings = {
       listening: 'no request yet',
       portInUse: 'choose another port',
       failed: 'trying again',
-      proRequired: 'requests are refused until then',
+      proRequired: 'every request is refused',
     },
     lastRequest: (age: string) => `last request ${age} ago`,
     address: 'Address',

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { strings } from '../../constants/strings';
 import { colors, radii } from '../../constants/theme';
 import { useStores } from '../../hooks/useAppContext';
+import { useLayout } from '../../hooks/useLayout';
 import { groupCharacters } from '../../utils/groupCharacters';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -17,13 +18,14 @@ export function RecoveryCodeStep({
   recoveryCode,
 }: RecoveryCodeStepProps): ReactNode {
   const { pinPrompt } = useStores();
+  const { isShort } = useLayout();
   const { error, isSubmitting } = useStore(pinPrompt);
   const { titles, hints, errors, codeSaved } = strings.pinPrompt;
   return (
     <View style={styles.content}>
       <SheetHeader
         title={titles.showRecoveryCode}
-        message={hints.showRecoveryCode}
+        message={isShort ? undefined : hints.showRecoveryCode}
       />
       <View style={styles.codeFrame}>
         <AppText variant="code" isCentered style={styles.code}>
@@ -51,6 +53,12 @@ export function RecoveryCodeStep({
           onPress={pinPrompt.cancel}
         />
       </View>
+      {/* Keeps the buttons away from a second tap on the keypad's confirm key. */}
+      {isShort && (
+        <AppText color="secondaryText" isCentered style={styles.bottomHint}>
+          {hints.showRecoveryCode}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -67,5 +75,6 @@ const styles = StyleSheet.create({
   },
   code: { fontSize: 28, lineHeight: 36 },
   actions: { flexDirection: 'row-reverse', gap: 12 },
+  bottomHint: { minHeight: 46 },
   action: { flex: 1 },
 });

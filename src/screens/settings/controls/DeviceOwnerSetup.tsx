@@ -44,5 +44,9 @@ const styles = StyleSheet.create({
   content: { padding: 20, gap: 14 },
   step: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   stepText: { flex: 1, fontSize: 15 },
-  command: { borderRadius: radii.control, backgroundColor: colors.background },
+  command: {
+    marginHorizontal: -4,
+    borderRadius: radii.control,
+    backgroundColor: colors.background,
+  },
 });

@@ -44,7 +44,7 @@ export function PageStatusRow({ pageUrl }: PageStatusRowProps): ReactNode {
   }
 
   return (
-    <Row title={getHostname(pageUrl)} subtitle={renderStatus()}>
+    <Row isTextWide title={getHostname(pageUrl)} subtitle={renderStatus()}>
       <Button
         label={strings.page.reload}
         icon="refresh"

@@ -8,15 +8,20 @@ import { Row } from '../../../components/Row';
 import { API_TOKEN_LENGTH } from '../../../constants/limits';
 import { strings } from '../../../constants/strings';
 import { useStores } from '../../../hooks/useAppContext';
+import { useLayout } from '../../../hooks/useLayout';
 import { groupCharacters } from '../../../utils/groupCharacters';
 
 const text = strings.api;
-const TOKEN_MASK = groupCharacters('•'.repeat(API_TOKEN_LENGTH));
+const TOKEN_MASK = '•'.repeat(API_TOKEN_LENGTH);
 
 export function TokenGroup(): ReactNode {
   const { apiToken, settingsActions } = useStores();
   const { token, isUnreadable } = useStore(apiToken);
   const [isShown, setIsShown] = useState(false);
+  // A phone has no room for the mask's spaces or the buttons' icons.
+  const { isCompact } = useLayout();
+  const mask = isCompact ? TOKEN_MASK : groupCharacters(TOKEN_MASK);
+  const visibilityIcon = isShown ? 'eye-off-outline' : 'eye-outline';
 
   async function toggleVisibility(): Promise<void> {
     setIsShown(!isShown && (await settingsActions.authorizeTokenAccess()));
@@ -36,7 +41,7 @@ export function TokenGroup(): ReactNode {
         color="softText"
         aria-label={isShown ? undefined : text.hiddenToken}
       >
-        {isShown ? token : TOKEN_MASK}
+        {isShown ? token : mask}
       </AppText>
     );
 
@@ -53,13 +58,13 @@ export function TokenGroup(): ReactNode {
         {token !== null && (
           <Button
             label={isShown ? text.hide : text.show}
-            icon={isShown ? 'eye-off-outline' : 'eye-outline'}
+            icon={isCompact ? undefined : visibilityIcon}
             onPress={toggleVisibility}
           />
         )}
         <Button
           label={text.regenerate}
-          icon="refresh"
+          icon={isCompact ? undefined : 'refresh'}
           onPress={settingsActions.regenerateToken}
         />
       </Row>
