@@ -31,9 +31,18 @@ test('the patch is for the installed version', () => {
 test.each([
   ['onPermissionRequest', 'request.deny();'],
   ['onShowFileChooser', 'filePathCallback.onReceiveValue(null); return true;'],
-  ['onJsAlert', 'result.confirm(); return true;'],
-  ['onJsConfirm', 'result.cancel(); return true;'],
-  ['onJsPrompt', 'result.cancel(); return true;'],
+  [
+    'onJsAlert',
+    'RNCJsDialog.show(mWebView, RNCJsDialog.Type.ALERT, message, null, result); return true;',
+  ],
+  [
+    'onJsConfirm',
+    'RNCJsDialog.show(mWebView, RNCJsDialog.Type.CONFIRM, message, null, result); return true;',
+  ],
+  [
+    'onJsPrompt',
+    'RNCJsDialog.show(mWebView, RNCJsDialog.Type.PROMPT, message, defaultValue, result); return true;',
+  ],
   ['onJsBeforeUnload', 'result.confirm(); return true;'],
 ])('the whole body of %s is "%s"', (methodName, expectedBody) => {
   const methodPattern = new RegExp(
@@ -42,6 +51,52 @@ test.each([
   expect(readSource('RNCWebChromeClient.java').match(methodPattern)?.[1]).toBe(
     expectedBody,
   );
+});
+
+describe('a page dialog', () => {
+  test('has a deadline that each touch on the page sets', () => {
+    expect(readSource('RNCWebView.java')).toContain(
+      'onTouchEvent(MotionEvent event) { jsDialogDeadlineMs = event.getEventTime() + RNCJsDialog.TIMEOUT_MS;',
+    );
+  });
+
+  test('is cancelled without showing after the deadline', () => {
+    expect(readSource('RNCJsDialog.java')).toContain(
+      'SystemClock.uptimeMillis() > view.jsDialogDeadlineMs) { result.cancel(); return; }',
+    );
+  });
+
+  test('closes after the timeout', () => {
+    expect(readSource('RNCJsDialog.java')).toContain(
+      'dialog.cancel(); } }, TIMEOUT_MS);',
+    );
+  });
+
+  test('resumes the page when it closes without an answer', () => {
+    expect(readSource('RNCJsDialog.java')).toContain(
+      '.setOnCancelListener(source -> result.cancel())',
+    );
+  });
+});
+
+describe('an unresponsive renderer', () => {
+  test('is reported for every web view', () => {
+    expect(readSource('RNCWebView.java')).toContain(
+      'WebViewCompat.setWebViewRenderProcessClient(this, new RNCRenderProcessClient());',
+    );
+  });
+
+  test('is terminated only after repeated reports', () => {
+    expect(readSource('RNCRenderProcessClient.java')).toMatch(
+      /if \(reportCount >= MAX_REPORT_COUNT [^{]*\{ renderer\.terminate\(\); \}/,
+    );
+  });
+
+  test('has its report count reset when it recovers', () => {
+    expect(readSource('RNCRenderProcessClient.java')).toMatch(
+      /onRenderProcessResponsive\([^)]*\) \{ reportCount = 0; \}/,
+    );
+  });
 });
 
 test('no download listener is set', () => {
