@@ -8,7 +8,7 @@ export function createBackButton(): BackButton {
         'hardwareBackPress',
         () => {
           listener();
-          // Marks the press as handled. Otherwise Android finishes the activity.
+          // Marks the press as handled. Otherwise the navigator pops a screen.
           return true;
         },
       );
