@@ -6,6 +6,7 @@ import type { SecureRandom } from '../types/services';
 /** Low, for JavaScript on a tablet: the Keystore and the lockout protect a PIN. */
 const ITERATION_COUNT = 2000;
 const SALT_BYTE_COUNT = 16;
+const HASH_PATTERN = /^(\d+):([0-9a-f]+):[0-9a-f]{64}$/;
 
 /** Returns `iterationCount:saltHex:keyHex`, from PBKDF2-HMAC-SHA256. */
 async function deriveHash(
@@ -29,7 +30,11 @@ export async function verifySecret(
   secret: string,
   hash: string,
 ): Promise<boolean> {
-  const [iterationCount, saltHex] = hash.split(':');
+  const match = HASH_PATTERN.exec(hash);
+  if (match === null) {
+    throw new Error('hash must have the form iterationCount:saltHex:keyHex');
+  }
+  const [, iterationCount, saltHex] = match;
   const salt = hexToBytes(saltHex);
   return (await deriveHash(secret, salt, Number(iterationCount))) === hash;
 }

@@ -14,6 +14,11 @@ import {
 } from './submitPinStep';
 
 const CLEARED_ENTRY = { digits: '', error: null, isSubmitting: false };
+/**
+ * "I saved it" can appear where the confirm key was, so the second tap of a
+ * double tap would dismiss the recovery code unseen.
+ */
+const DOUBLE_TAP_TIMEOUT_MS = 500;
 
 export interface PinPromptStore extends ReadableStore<PinPromptState> {
   /** Resolves true after the PIN or the recovery code, or at once with no PIN. */
@@ -37,6 +42,8 @@ export function createPinPromptStore(
     ...CLEARED_ENTRY,
   }));
   let resolvePrompt: ((isCompleted: boolean) => void) | null = null;
+  /** `performance.now()` at which the last submitted step gave its result. */
+  let lastResultAt = -Infinity;
 
   function openPrompt(step: PinStep): Promise<boolean> {
     resolvePrompt?.(false);
@@ -68,6 +75,12 @@ export function createPinPromptStore(
     if (!step || digits.length < getDigitLimits(step).min) {
       return;
     }
+    if (
+      step.name === 'showRecoveryCode' &&
+      performance.now() - lastResultAt < DOUBLE_TAP_TIMEOUT_MS
+    ) {
+      return;
+    }
     store.setState({ isSubmitting: true, error: null });
     const result = await submitPinStep(step, digits, dependencies).catch(
       (error): PinStepResult => {
@@ -79,6 +92,7 @@ export function createPinPromptStore(
       // The prompt was cancelled or replaced, so this result is not its own.
       return;
     }
+    lastResultAt = performance.now();
     if (result === 'completed') {
       closePrompt(true);
     } else {

@@ -38,6 +38,10 @@ interface Dependencies {
   deadlines: DeadlineGroup;
 }
 
+function getLockoutEndTimestamp(): string {
+  return new Date(Date.now() + LOCKOUT_MS).toISOString();
+}
+
 export function createPinStore({
   storage,
   secretStorage,
@@ -62,37 +66,45 @@ export function createPinStore({
       await storage.applyAndSave({ pinFailureCount });
       return;
     }
-    const pinLockedUntil = new Date(Date.now() + LOCKOUT_MS).toISOString();
-    await storage.applyAndSave({ pinFailureCount, pinLockedUntil });
+    await storage.applyAndSave({
+      pinFailureCount,
+      pinLockedUntil: getLockoutEndTimestamp(),
+    });
     startLockout(LOCKOUT_MS);
   }
 
-  function verify(
+  async function compareWithHash(
+    secret: string,
+    hash: string,
+  ): Promise<Verdict> {
+    if (store.getState().lockoutEndsAt !== null) {
+      return 'lockedOut';
+    }
+    if (!(await verifySecret(secret, hash))) {
+      await recordFailure();
+      return 'wrong';
+    }
+    if (storage.getValues().pinFailureCount > 0) {
+      // Not awaited: slow storage must not delay a correct entry.
+      storage.applyAndSave(NO_FAILURES);
+    }
+    return 'correct';
+  }
+
+  async function verifyEntry(
     secret: string,
     readHash: () => Promise<string | null>,
   ): Promise<Verdict> {
-    return enqueue(async () => {
-      if (store.getState().lockoutEndsAt !== null) {
-        return 'lockedOut';
-      }
-      try {
-        const hash = await readHash();
-        if (hash === null) {
-          return 'unreadable';
-        }
-        if (!(await verifySecret(secret, hash))) {
-          await recordFailure();
-          return 'wrong';
-        }
-      } catch (error) {
-        logFailure('Reading the PIN or recovery code hash', error);
-        return 'unreadable';
-      }
-      if (storage.getValues().pinFailureCount > 0) {
-        await storage.applyAndSave(NO_FAILURES);
-      }
-      return 'correct';
-    });
+    try {
+      // Read outside the queue, where a slow Keystore would block recovery.
+      const hash = await readHash();
+      return hash === null
+        ? 'unreadable'
+        : await enqueue(() => compareWithHash(secret, hash));
+    } catch (error) {
+      logFailure('Reading the PIN or recovery code hash', error);
+      return 'unreadable';
+    }
   }
 
   async function replacePin(pin: string): Promise<void> {
@@ -108,18 +120,25 @@ export function createPinStore({
     replacePin,
     start() {
       const { pinLockedUntil } = storage.getValues();
-      if (pinLockedUntil !== null) {
-        // The clock may have gone back since the lockout was stored.
-        const remainingMs = Date.parse(pinLockedUntil) - Date.now();
-        startLockout(Math.min(remainingMs, LOCKOUT_MS));
+      if (pinLockedUntil === null) {
+        return;
       }
+      const remainingMs = Date.parse(pinLockedUntil) - Date.now();
+      if (remainingMs > LOCKOUT_MS) {
+        // The clock has gone back since the lockout was stored.
+        storage.applyAndSave({ pinLockedUntil: getLockoutEndTimestamp() });
+      }
+      startLockout(Math.min(remainingMs, LOCKOUT_MS));
     },
     verifyPin: pin =>
-      verify(pin, () =>
+      verifyEntry(pin, () =>
         applyTimeout(secretStorage.getSecret('pinHash'), KEYSTORE_TIMEOUT_MS),
       ),
     verifyRecoveryCode: recoveryCode =>
-      verify(recoveryCode, async () => storage.getValues().recoveryCodeHash),
+      verifyEntry(
+        recoveryCode,
+        async () => storage.getValues().recoveryCodeHash,
+      ),
     async enablePin(pin, recoveryCode) {
       // `recoveryCodeHash` switches the PIN on, so it is written last.
       await replacePin(pin);
