@@ -35,9 +35,6 @@ export function createLockActions({
 }: Dependencies): LockActions {
   return {
     async chooseMode(lockMode) {
-      if (lockMode !== 'none' && !isProActive(storage.getValues())) {
-        return;
-      }
       if (lockMode === 'deviceOwner' && !lock.getState().isDeviceOwner) {
         notices.show('deviceOwnerUnavailable');
         return;
@@ -45,6 +42,10 @@ export function createLockActions({
       const storedMode = storage.getValues().lockMode;
       const isWeaker = LOCK_STRENGTHS[lockMode] < LOCK_STRENGTHS[storedMode];
       if (isWeaker && !(await pinPrompt.requestPin())) {
+        return;
+      }
+      // Checked after the prompt, during which a trial can end.
+      if (lockMode !== 'none' && !isProActive(storage.getValues())) {
         return;
       }
       if (lockMode === storedMode) {

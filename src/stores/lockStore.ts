@@ -1,11 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 import { SECOND_MS } from '../constants/limits';
+import type { LockMode } from '../types/model';
 import type { DeviceLock, LockStatus } from '../types/services';
 import type { ReadableStore } from '../types/store';
 import type { DeadlineGroup } from '../utils/createDeadlineGroup';
 import { createTaskQueue } from '../utils/createTaskQueue';
 import { getEnforcedLockMode } from '../utils/entitlement';
 import { logFailure } from '../utils/logFailure';
+import { waitMs } from '../utils/timing';
 import { watchState } from '../utils/watchState';
 import type { EnvironmentStore } from './environmentStore';
 import type { ScreenStore } from './screenStore';
@@ -16,6 +18,8 @@ const RETRY_DELAY_MS = SECOND_MS;
 const STATUS_POLL_INTERVAL_MS = SECOND_MS;
 /** A system screen that has not opened after this long is not going to. */
 const SYSTEM_SCREEN_TIMEOUT_MS = 3 * SECOND_MS;
+const UNLOCK_POLL_INTERVAL_MS = 50;
+const UNLOCK_POLL_COUNT = 40;
 
 /** Keeps Android's lock in line with the stored mode. */
 export interface LockStore extends ReadableStore<LockStatus> {
@@ -50,9 +54,9 @@ export function createLockStore({
   const retry = deadlines.create(applyLock);
   const statusPoll = deadlines.create(pollStatus);
   const systemScreenTimeout = deadlines.create(handleReturn);
-  let unlockedActionCount = 0;
-  /** Whether a lock is due once the user is back. Declined pinning is not. */
-  let isLockPostponed = false;
+  /** False once a lock has been requested, so declined pinning is not repeated. */
+  let isSyncDue = false;
+  let isReleasedForSystemScreen = false;
 
   async function readStatus(): Promise<LockStatus> {
     const status = await deviceLock.getStatus();
@@ -67,30 +71,55 @@ export function createLockStore({
     }
   }
 
-  async function changeLock(): Promise<void> {
+  function getTargetMode(): LockMode {
+    const mode = getEnforcedLockMode(storage.getValues());
+    const { isDeviceOwner } = store.getState();
+    return mode === 'deviceOwner' && !isDeviceOwner ? 'pinning' : mode;
+  }
+
+  /** Android unlocks with a delay, and blocks other screens until it has. */
+  async function stopLock(): Promise<void> {
+    await deviceLock.stopLock();
+    for (let pollIndex = 0; pollIndex < UNLOCK_POLL_COUNT; pollIndex += 1) {
+      if ((await readStatus()).activeMode === 'none') {
+        return;
+      }
+      await waitMs(UNLOCK_POLL_INTERVAL_MS);
+    }
+    throw new Error(`activeMode is not none after ${UNLOCK_POLL_COUNT} reads`);
+  }
+
+  async function syncLock(): Promise<void> {
+    if (!isSyncDue) {
+      return;
+    }
     const { isDeviceOwner, activeMode } = await readStatus();
-    const storedMode = getEnforcedLockMode(storage.getValues());
-    const mode =
-      storedMode === 'deviceOwner' && !isDeviceOwner ? 'pinning' : storedMode;
+    const targetMode = getTargetMode();
+    isSyncDue = false;
+    if (targetMode !== 'none' && targetMode === activeMode) {
+      return;
+    }
     // A device owner's policies outlast a restart, even when no lock is active.
-    if (mode !== 'deviceOwner' && isDeviceOwner && activeMode === 'none') {
-      await deviceLock.stopLock();
-    } else if (activeMode !== 'none' && activeMode !== mode) {
-      await deviceLock.stopLock();
+    const hasUnusedPolicies = isDeviceOwner && targetMode !== 'deviceOwner';
+    if (activeMode !== 'none' || hasUnusedPolicies) {
+      await stopLock();
     }
-    isLockPostponed =
-      mode !== 'none' &&
-      (unlockedActionCount > 0 || !environment.getState().isForeground);
-    if (mode !== 'none' && mode !== activeMode && !isLockPostponed) {
-      await deviceLock.startLock(mode);
+    if (targetMode === 'none') {
+      return;
     }
+    if (isReleasedForSystemScreen || !environment.getState().isForeground) {
+      isSyncDue = true;
+      return;
+    }
+    await deviceLock.startLock(targetMode);
     await readStatus();
   }
 
   async function applyLock(): Promise<void> {
+    isSyncDue = true;
     retry.cancel();
     try {
-      await enqueue(changeLock);
+      await enqueue(syncLock);
     } catch (error) {
       logFailure('Applying the lock', error);
       retry.schedule(RETRY_DELAY_MS);
@@ -99,16 +128,16 @@ export function createLockStore({
 
   async function releaseLock(): Promise<void> {
     if ((await readStatus()).activeMode !== 'none') {
-      isLockPostponed = true;
-      await deviceLock.stopLock();
+      isSyncDue = true;
+      await stopLock();
     }
   }
 
   function handleReturn(): void {
-    const isDeviceOwnerMode =
-      store.getState().isDeviceOwner &&
-      getEnforcedLockMode(storage.getValues()) === 'deviceOwner';
-    if (isLockPostponed || isDeviceOwnerMode) {
+    systemScreenTimeout.cancel();
+    isReleasedForSystemScreen = false;
+    // The device owner lock needs no confirmation, so it can always be repeated.
+    if (isSyncDue || getTargetMode() === 'deviceOwner') {
       applyLock();
     }
   }
@@ -124,18 +153,15 @@ export function createLockStore({
         applyLock,
       );
       watchState(screen, state => state.isSettingsOpen, pollStatus);
-      environment.watchResume(() => {
-        systemScreenTimeout.cancel();
-        handleReturn();
-      });
+      environment.watchResume(handleReturn);
     },
     async runUnlocked(action) {
-      unlockedActionCount += 1;
+      systemScreenTimeout.cancel();
+      isReleasedForSystemScreen = true;
       try {
         await enqueue(releaseLock);
         return await action();
       } finally {
-        unlockedActionCount -= 1;
         systemScreenTimeout.schedule(SYSTEM_SCREEN_TIMEOUT_MS);
       }
     },
@@ -143,8 +169,12 @@ export function createLockStore({
       if (storage.getValues().lockMode === 'deviceOwner') {
         await storage.save({ lockMode: 'none' });
       }
-      await enqueue(() => deviceLock.removeDeviceOwner());
-      await readStatus();
+      await enqueue(async () => {
+        await stopLock();
+        await deviceLock.removeDeviceOwner();
+      });
+      // The removal ends pinning too.
+      await applyLock();
     },
   };
 }
