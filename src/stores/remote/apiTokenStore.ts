@@ -54,11 +54,11 @@ export function createApiTokenStore({
       TOKEN_ALPHABET,
       API_TOKEN_LENGTH,
     );
-    await applyTimeout(
-      secretStorage.setSecret('apiToken', token),
-      KEYSTORE_TIMEOUT_MS,
-    );
-    store.setState({ token, isUnreadable: false });
+    // A write that ends after the timeout has still replaced the stored token.
+    const write = secretStorage
+      .setSecret('apiToken', token)
+      .then(() => store.setState({ token, isUnreadable: false }));
+    await applyTimeout(write, KEYSTORE_TIMEOUT_MS);
   }
 
   async function readOrCreateToken(): Promise<void> {
