@@ -56,28 +56,40 @@ export function createPurchaseStore({
   const storeTimeout = deadlines.create(() =>
     rejectOperation?.(new Error(`No result after ${STORE_TIMEOUT_MS} ms`)),
   );
-  /** Counts "owned" results, to recognize a "not owned" that one has outdated. */
   let ownedResultCount = 0;
 
-  async function queryStore(
-    query: () => Promise<BillingStatus>,
-    isCancellable: boolean,
-  ): Promise<boolean> {
-    const countBeforeQuery = ownedResultCount;
-    const status = await query();
+  async function applyStatus(status: BillingStatus): Promise<void> {
     if (status.isOwned) {
       ownedResultCount += 1;
-    } else if (isCancellable || ownedResultCount !== countBeforeQuery) {
-      return false;
     }
     await entitlement.applyBillingStatus(status);
+  }
+
+  /** Ignores a "not owned" if an "owned" arrived while `query` was pending. */
+  async function verifyOwnership(
+    query: Promise<BillingStatus>,
+  ): Promise<boolean> {
+    const countBeforeQuery = ownedResultCount;
+    const status = await query;
+    if (status.isOwned || ownedResultCount === countBeforeQuery) {
+      await applyStatus(status);
+    }
     return status.isOwned;
   }
 
-  function verifyOwnership(): void {
-    queryStore(() => billing.getStatus(), false).catch(error =>
+  function verifyInBackground(): void {
+    verifyOwnership(billing.getStatus()).catch(error =>
       logFailure('Verifying ownership', error),
     );
+  }
+
+  /** "Not owned" from `Billing.buy` is a cancel, which changes nothing. */
+  async function buyPro(): Promise<boolean> {
+    const status = await billing.buy();
+    if (status.isOwned) {
+      await applyStatus(status);
+    }
+    return status.isOwned;
   }
 
   function restartTimeout(): void {
@@ -91,10 +103,9 @@ export function createPurchaseStore({
   function queryWithTimeout(operation: PurchaseOperation): Promise<boolean> {
     return new Promise((resolve, reject) => {
       rejectOperation = reject;
-      queryStore(() => billing[operation](), operation === 'buy').then(
-        resolve,
-        reject,
-      );
+      const result =
+        operation === 'buy' ? buyPro() : verifyOwnership(billing.restore());
+      result.then(resolve, reject);
     });
   }
 
@@ -123,8 +134,8 @@ export function createPurchaseStore({
     buy: () => runOperation('buy'),
     restore: () => runOperation('restore'),
     start() {
-      verifyOwnership();
-      environment.watchResume(verifyOwnership);
+      verifyInBackground();
+      environment.watchResume(verifyInBackground);
       watchState(environment, state => state.isForeground, restartTimeout);
       watchState(store, state => state.operation, restartTimeout);
       watchState(
