@@ -1,4 +1,5 @@
 import { TEST_PIN } from '../../dev/credentials';
+import { muteConsole } from '../../test/muteConsole';
 import { advanceTime, startStores } from '../../test/startStores';
 import { submitDigits } from '../../test/submitDigits';
 import type { LockMode } from '../types/model';
@@ -6,6 +7,8 @@ import type { LockMode } from '../types/model';
 function startWithPin(lockMode: LockMode) {
   return startStores({ scenario: 'owned-with-pin', values: { lockMode } });
 }
+
+muteConsole('warn');
 
 describe.each([
   ['openHomeChooser', 'homeChooser'],
@@ -39,14 +42,12 @@ describe.each([
   });
 
   test('reports a tablet that lacks the screen', async () => {
-    const warn = jest.spyOn(console, 'warn').mockImplementation();
     const { stores, device } = await startWithPin('none');
     device.launcher.isFailing = true;
 
     await stores.homeApp[action]();
 
     expect(stores.notices.getState().notice).toBe('systemScreenFailed');
-    warn.mockRestore();
   });
 });
 

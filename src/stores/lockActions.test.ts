@@ -1,5 +1,6 @@
 import { TEST_PIN } from '../../dev/credentials';
 import { seedPin } from '../../dev/scenarios';
+import { muteConsole } from '../../test/muteConsole';
 import { advanceTime, startStores } from '../../test/startStores';
 import { submitDigits } from '../../test/submitDigits';
 import { MINUTE_MS, TRIAL_DURATION_MS } from '../constants/limits';
@@ -65,9 +66,7 @@ test('choosing the stored mode again requests pinning again', async () => {
 });
 
 describe('a failure', () => {
-  beforeAll(() => {
-    jest.spyOn(console, 'warn').mockImplementation();
-  });
+  muteConsole('warn');
 
   test('to store the mode is reported', async () => {
     const { stores, device } = await startStores({ scenario: 'owned' });

@@ -1,3 +1,5 @@
+import { pauseActivity } from '../../test/deviceEvents';
+import { muteConsole } from '../../test/muteConsole';
 import { advanceTime, startStores } from '../../test/startStores';
 import type { LockMode } from '../types/model';
 
@@ -23,9 +25,7 @@ function startWithDeclinedPinning() {
   });
 }
 
-beforeAll(() => {
-  jest.spyOn(console, 'warn').mockImplementation();
-});
+muteConsole('warn');
 
 describe('at launch', () => {
   test.each(LOCK_MODES)('the stored mode %s is applied', async lockMode => {
@@ -185,10 +185,8 @@ describe('a system screen', () => {
     await stores.homeApp.openAndroidSettings();
     device.deviceLock.pinningAnswer = 'decline';
     device.deviceLock.pinningRequestCount = 0;
-    // The monotonic clock advances and no timer runs, as in a paused activity.
-    jest.spyOn(performance, 'now').mockReturnValue(performance.now() + 10_000);
 
-    device.systemScreens.close();
+    pauseActivity(device, 10_000);
     await advanceTime(0);
 
     expect(device.deviceLock.pinningRequestCount).toBe(1);

@@ -1,4 +1,5 @@
 import { FAKE_PURCHASE_TOKEN } from '../../dev/billing.fake';
+import { muteConsole } from '../../test/muteConsole';
 import { TEST_START_TIME } from '../../test/prepareDevice';
 import { advanceTime, startStores } from '../../test/startStores';
 import { HOUR_MS, MINUTE_MS } from '../constants/limits';
@@ -8,9 +9,7 @@ function getEntitlementState({ storage }: Stores) {
   return storage.getValues().entitlementState;
 }
 
-beforeAll(() => {
-  jest.spyOn(console, 'warn').mockImplementation();
-});
+muteConsole('warn');
 
 describe('verification', () => {
   test.each([

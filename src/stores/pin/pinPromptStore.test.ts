@@ -1,4 +1,5 @@
 import { TEST_PIN, TEST_RECOVERY_CODE } from '../../../dev/credentials';
+import { muteConsole } from '../../../test/muteConsole';
 import type { LaunchOptions } from '../../../test/prepareDevice';
 import { advanceTime, startStores } from '../../../test/startStores';
 import { submitDigits } from '../../../test/submitDigits';
@@ -26,6 +27,8 @@ async function startAtRecoveryCode() {
   await submitDigits(app.stores, NEW_PIN);
   return app;
 }
+
+muteConsole('warn');
 
 describe('choosing a PIN', () => {
   test.each([
@@ -139,7 +142,6 @@ describe('a request for the PIN', () => {
   });
 
   test('is granted by the recovery code when the PIN cannot be removed', async () => {
-    const warn = jest.spyOn(console, 'warn').mockImplementation();
     const { stores, device, onResult } = await startAtPinRequest();
     device.keyValueStorage.isWriteFailing = true;
     stores.pinPrompt.startRecovery();
@@ -147,6 +149,5 @@ describe('a request for the PIN', () => {
     await submitDigits(stores, TEST_RECOVERY_CODE);
 
     expect(onResult).toHaveBeenCalledWith(true);
-    warn.mockRestore();
   });
 });

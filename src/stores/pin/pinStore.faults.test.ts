@@ -1,13 +1,12 @@
 import { TEST_PIN, TEST_RECOVERY_CODE } from '../../../dev/credentials';
+import { muteConsole } from '../../../test/muteConsole';
 import { advanceTime, startStores } from '../../../test/startStores';
 import { HOUR_MS, KEYSTORE_TIMEOUT_MS } from '../../constants/limits';
 import { hasPin } from '../../utils/entitlement';
 
 const OPTIONS = { scenario: 'owned-with-pin' } as const;
 
-beforeAll(() => {
-  jest.spyOn(console, 'warn').mockImplementation();
-});
+muteConsole('warn');
 
 test.each([
   ['missing', undefined],

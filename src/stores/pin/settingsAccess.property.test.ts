@@ -1,6 +1,7 @@
 import { pbkdf2Sync } from 'node:crypto';
 import fc from 'fast-check';
 import { TEST_PIN, TEST_RECOVERY_CODE } from '../../../dev/credentials';
+import { muteConsole } from '../../../test/muteConsole';
 import {
   advanceTime,
   startStores,
@@ -172,9 +173,7 @@ function assertProperty(
 
 jest.setTimeout(PROPERTY_TIMEOUT_MS);
 
-beforeAll(() => {
-  jest.spyOn(console, 'warn').mockImplementation();
-});
+muteConsole('warn');
 
 test('no sequence opens Settings without the PIN or the recovery code', () =>
   assertProperty(async (pinFailureCount, names) => {

@@ -1,4 +1,5 @@
 import { TEST_API_TOKEN } from '../../../dev/credentials';
+import { muteConsole } from '../../../test/muteConsole';
 import { advanceTime, startStores } from '../../../test/startStores';
 import { KEYSTORE_TIMEOUT_MS, MINUTE_MS } from '../../constants/limits';
 
@@ -18,9 +19,7 @@ async function startWithNewToken() {
   return { ...app, token: app.stores.apiToken.getState().token };
 }
 
-beforeAll(() => {
-  jest.spyOn(console, 'warn').mockImplementation();
-});
+muteConsole('warn');
 
 describe('the first token', () => {
   test('is not created before the API is enabled', async () => {
