@@ -34,7 +34,11 @@ export function NoticePill(): ReactNode {
           size={24}
           color={isWarning ? 'warning' : 'accent'}
         />
-        <AppText role="alert" aria-live="polite" style={styles.message}>
+        <AppText
+          role="alert"
+          accessibilityLiveRegion="polite"
+          style={styles.message}
+        >
           {strings.notices[notice]}
         </AppText>
       </FloatingPill>

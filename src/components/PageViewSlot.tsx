@@ -43,5 +43,6 @@ export function PageViewSlot({
 }
 
 const styles = StyleSheet.create({
-  hidden: { opacity: 0, pointerEvents: 'none' },
+  // Covered rather than transparent, so that it is drawn before it is revealed.
+  hidden: { pointerEvents: 'none' },
 });

@@ -17,6 +17,8 @@ interface SegmentedControlProps<Value> {
   label: string;
   segments: Segment<Value>[];
   selectedValue: Value;
+  /** Spreads the segments over the parent's width. */
+  isFullWidth?: boolean;
   onSelect(value: Value): void;
 }
 
@@ -24,6 +26,7 @@ export function SegmentedControl<Value extends string>({
   label,
   segments,
   selectedValue,
+  isFullWidth = false,
   onSelect,
 }: SegmentedControlProps<Value>): ReactNode {
   // On a phone, the longest label needs more than an equal share.
@@ -43,7 +46,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onSelect(segment.value)}
             style={[
               styles.segment,
-              !isCompact && styles.equalWidth,
+              isFullWidth && (isCompact ? styles.spread : styles.equalWidth),
               isSelected && styles.selected,
             ]}
           >
@@ -73,8 +76,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background,
   },
   segment: {
-    flexGrow: 1,
-    flexShrink: 1,
     minWidth: 56,
     minHeight: sizes.touchTarget,
     paddingHorizontal: 8,
@@ -86,7 +87,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.background,
   },
-  equalWidth: { flexBasis: 0 },
+  spread: { flexGrow: 1, flexShrink: 1 },
+  equalWidth: { flex: 1 },
   selected: { borderColor: colors.accent, backgroundColor: colors.card },
   label: { flexShrink: 1 },
 });

@@ -14,7 +14,8 @@ interface SetupHeroProps {
 }
 
 export function SetupHero({ isColumn }: SetupHeroProps): ReactNode {
-  const { isCompact } = useLayout();
+  const { isCompact, isShort } = useLayout();
+  const isSmall = isCompact || isShort;
   const { tagline, shortTagline, promise } = strings.setup;
   return (
     <View style={[styles.hero, isColumn && styles.column]}>
@@ -23,19 +24,17 @@ export function SetupHero({ isColumn }: SetupHeroProps): ReactNode {
         style={
           isColumn
             ? styles.columnContent
-            : [styles.header, !isCompact && styles.tallHeader]
+            : [styles.header, !isSmall && styles.tallHeader]
         }
       >
-        <Brand label={strings.appName} logoSize={isCompact ? 40 : 48} />
+        <Brand label={strings.appName} logoSize={isSmall ? 40 : 48} />
         {isColumn ? (
           <>
             <AppText style={styles.tagline}>{tagline}</AppText>
             <AppText>{promise}</AppText>
           </>
         ) : (
-          <AppText
-            style={isCompact ? styles.smallTagline : styles.shortTagline}
-          >
+          <AppText style={isSmall ? styles.smallTagline : styles.shortTagline}>
             {shortTagline}
           </AppText>
         )}

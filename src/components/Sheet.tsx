@@ -35,8 +35,11 @@ export function Sheet({ isOpen, onDismiss, children }: SheetProps): ReactNode {
         style={[styles.sheet, { paddingBottom: insets.bottom }]}
       >
         <View style={styles.handle} />
-        <ScrollView contentContainerStyle={styles.content}>
-          {children}
+        <ScrollView keyboardShouldPersistTaps="handled">
+          {/* As the responder, this keeps the modal's swipe from blocking a scroll. */}
+          <View style={styles.content} onStartShouldSetResponder={() => true}>
+            {children}
+          </View>
         </ScrollView>
       </View>
     </Modal>

@@ -63,7 +63,7 @@ export function Stepper<Value>({
         variant="strong"
         isCentered
         isTabular
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         style={styles.value}
       >
         {valueText}

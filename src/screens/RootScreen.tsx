@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { ConfirmSheet } from '../components/ConfirmSheet';
 import { FullScreenMessage } from '../components/FullScreenMessage';
@@ -10,11 +11,16 @@ import { AppNavigator } from './AppNavigator';
 
 /** The navigator with the sheets and the notice above it, once storage is read. */
 export function RootScreen(): ReactNode {
-  const { screen, storage } = useStores();
+  const { screen, storage, pinPrompt, confirmation } = useStores();
   const baseScreen = useStore(screen, state => state.baseScreen);
   const isUnreadable = useStore(
     storage,
     state => state.status === 'unreadable',
+  );
+  const isPromptOpen = useStore(pinPrompt, state => state.step !== null);
+  const isConfirmationOpen = useStore(
+    confirmation,
+    state => state.confirmation !== null,
   );
 
   if (baseScreen === null) {
@@ -30,10 +36,21 @@ export function RootScreen(): ReactNode {
   }
   return (
     <>
-      <AppNavigator baseScreen={baseScreen} />
+      {/* Android has no modal views, so a screen reader would reach under a sheet. */}
+      <View
+        collapsable={false}
+        aria-hidden={isPromptOpen || isConfirmationOpen}
+        style={styles.navigator}
+      >
+        <AppNavigator baseScreen={baseScreen} />
+      </View>
       <ConfirmSheet />
       <PinPrompt />
       <NoticePill />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  navigator: { flex: 1 },
+});

@@ -58,7 +58,7 @@ export function PinEntryStatus({ stepName }: PinEntryStatusProps): ReactNode {
       </View>
       <AppText
         color={messageColor}
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         isCentered
         isTabular
         style={styles.message}

@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../../components/AppText';
@@ -14,6 +14,22 @@ export function BrightnessRow(): ReactNode {
   const { brightness, settingsActions } = useStores();
   const savedLevel = useStoredValue(values => values.brightness);
   const level = useStore(brightness, state => state.previewLevel) ?? savedLevel;
+  const isDraggingRef = useRef(false);
+
+  function saveLevel(value: number): void {
+    isDraggingRef.current = false;
+    settingsActions.reportSave(brightness.saveLevel(Math.round(value)));
+  }
+
+  function changeLevel(value: number): void {
+    if (isDraggingRef.current) {
+      brightness.previewLevel(Math.round(value));
+    } else if (value !== level) {
+      // A screen reader or a keyboard changes the value without a drag.
+      saveLevel(value);
+    }
+  }
+
   return (
     <View style={styles.row}>
       <View style={styles.line}>
@@ -32,10 +48,11 @@ export function BrightnessRow(): ReactNode {
           thumbTintColor={colors.text}
           minimumTrackTintColor={colors.accent}
           maximumTrackTintColor={colors.track}
-          onValueChange={value => brightness.previewLevel(Math.round(value))}
-          onSlidingComplete={value =>
-            settingsActions.reportSave(brightness.saveLevel(Math.round(value)))
-          }
+          onSlidingStart={() => {
+            isDraggingRef.current = true;
+          }}
+          onValueChange={changeLevel}
+          onSlidingComplete={saveLevel}
           style={styles.slider}
         />
         <Icon name="brightness-7" color="secondaryText" />
@@ -52,5 +69,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: 12,
   },
-  slider: { flex: 1, height: sizes.touchTarget },
+  // The row direction passes the height on to the native view inside.
+  slider: { flex: 1, flexDirection: 'row', height: sizes.touchTarget },
 });

@@ -50,6 +50,7 @@ export function LockModeGroup(): ReactNode {
           label={text.modeGroup}
           segments={segments}
           selectedValue={lockMode}
+          isFullWidth
           onSelect={lockActions.chooseMode}
         />
         <AppText variant="caption" color="secondaryText">

@@ -49,7 +49,7 @@ export function PurchaseButtons(): ReactNode {
       {error && (
         <AppText
           role="alert"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           color={error === 'nothingToRestore' ? 'warning' : 'danger'}
           isCentered
         >
