@@ -57,7 +57,7 @@ export function LockModeGroup(): ReactNode {
           {text.modeHints[lockMode]}
         </AppText>
       </View>
-      {lockMode !== 'none' && (
+      {(lockMode !== 'none' || isLocked) && (
         <Row
           title={isLocked ? text.locked : text.notLocked}
           subtitle={isLocked ? text.lockedHint : text.notLockedHint}
