@@ -1,4 +1,4 @@
-import { DAY_MINUTES } from '../constants/limits';
+import { DAY_MINUTES, HOUR_MS } from '../constants/limits';
 
 /** Converts `HH:MM` to minutes since midnight. */
 export function parseTimeOfDay(time: string): number {
@@ -15,6 +15,16 @@ export function serializeTimeOfDay(minuteOfDay: number): string {
 }
 
 /**
+ * When daylight saving time ends, one hour repeats. Its second pass counts as
+ * its last minute, so that no interval starts or ends twice.
+ */
+function getMinuteOfDay(date: Date): number {
+  const hour = date.getHours();
+  const isRepeatedHour = new Date(date.getTime() - HOUR_MS).getHours() === hour;
+  return hour * 60 + (isRepeatedHour ? 59 : date.getMinutes());
+}
+
+/**
  * Tests the local time of `date` against an interval that includes `startTime`,
  * excludes `endTime` and may cross midnight. Equal times are an empty interval.
  */
@@ -23,7 +33,7 @@ export function isWithinDailyInterval(
   startTime: string,
   endTime: string,
 ): boolean {
-  const minute = date.getHours() * 60 + date.getMinutes();
+  const minute = getMinuteOfDay(date);
   const start = parseTimeOfDay(startTime);
   const end = parseTimeOfDay(endTime);
   return start <= end
