@@ -122,6 +122,7 @@ export function createStandbyStore({
       wake();
     } else {
       scheduleIdleTimeout();
+      idleTimeout.check();
     }
   }
 
