@@ -1,6 +1,6 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
-import { Dimensions } from 'react-native';
+import { Dimensions, InteractionManager } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../src/App';
 import { createStores, type Stores } from '../src/stores/createStores';
@@ -45,6 +45,14 @@ export async function advanceTime(durationMs: number): Promise<void> {
   } while (performance.now() < endTime);
 }
 
+/** react-native-modal reads InteractionManager, whose first read logs a deprecation. */
+function consumeDeprecationWarning(): void {
+  const { warn } = console;
+  console.warn = () => {};
+  InteractionManager.setDeadline(-1);
+  console.warn = warn;
+}
+
 /**
  * Renders the whole app on a fake device, under fake timers. Resolves after
  * launch, with no time passed and the first load answered.
@@ -52,6 +60,7 @@ export async function advanceTime(durationMs: number): Promise<void> {
 export async function renderApp(
   options: RenderOptions = {},
 ): Promise<StartedStores> {
+  consumeDeprecationWarning();
   const device = await prepareDevice(options);
   const { windowSize = TABLET_WINDOW_SIZE, onCommit = () => {} } = options;
   const metrics = { ...windowSize, scale: 1, fontScale: 1 };
