@@ -4,7 +4,7 @@ import { AppText } from './AppText';
 
 interface SheetHeaderProps {
   title: string;
-  message?: string;
+  message: string;
 }
 
 export function SheetHeader({ title, message }: SheetHeaderProps): ReactNode {
@@ -13,11 +13,9 @@ export function SheetHeader({ title, message }: SheetHeaderProps): ReactNode {
       <AppText variant="heading" role="heading" isCentered>
         {title}
       </AppText>
-      {message !== undefined && (
-        <AppText color="secondaryText" isCentered style={styles.message}>
-          {message}
-        </AppText>
-      )}
+      <AppText color="secondaryText" isCentered style={styles.message}>
+        {message}
+      </AppText>
     </View>
   );
 }

@@ -36,6 +36,7 @@ export function SetupScreen(): ReactNode {
         style={styles.scroller}
         contentContainerStyle={[
           styles.content,
+          hasColumns && styles.columnContent,
           isCompact && styles.compactContent,
         ]}
       >
@@ -88,6 +89,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
   scroller: { flex: 1 },
   content: { flexGrow: 1, padding: 20, gap: 20 },
+  columnContent: { paddingHorizontal: 40 },
   compactContent: { padding: 16 },
   form: {
     flexGrow: 1,

@@ -4,7 +4,6 @@ import { useStore } from 'zustand';
 import { strings } from '../../constants/strings';
 import { colors, radii } from '../../constants/theme';
 import { useStores } from '../../hooks/useAppContext';
-import { useLayout } from '../../hooks/useLayout';
 import { groupCharacters } from '../../utils/groupCharacters';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -18,14 +17,13 @@ export function RecoveryCodeStep({
   recoveryCode,
 }: RecoveryCodeStepProps): ReactNode {
   const { pinPrompt } = useStores();
-  const { isShort } = useLayout();
   const { error, isSubmitting } = useStore(pinPrompt);
   const { titles, hints, errors, codeSaved } = strings.pinPrompt;
   return (
     <View style={styles.content}>
       <SheetHeader
         title={titles.showRecoveryCode}
-        message={isShort ? undefined : hints.showRecoveryCode}
+        message={hints.showRecoveryCode}
       />
       <View style={styles.codeFrame}>
         <AppText variant="code" isCentered style={styles.code}>
@@ -53,12 +51,6 @@ export function RecoveryCodeStep({
           onPress={pinPrompt.cancel}
         />
       </View>
-      {/* Keeps the buttons away from a second tap on the keypad's confirm key. */}
-      {isShort && (
-        <AppText color="secondaryText" isCentered style={styles.bottomHint}>
-          {hints.showRecoveryCode}
-        </AppText>
-      )}
     </View>
   );
 }
@@ -75,6 +67,5 @@ const styles = StyleSheet.create({
   },
   code: { fontSize: 28, lineHeight: 36 },
   actions: { flexDirection: 'row-reverse', gap: 12 },
-  bottomHint: { minHeight: 46 },
   action: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
@@ -19,6 +19,10 @@ import { PurchaseButtons } from './controls/PurchaseButtons';
 
 const text = strings.pro;
 
+/** Keeps the buttons and their result in view on a small tablet. */
+const HERO_HEIGHT_RATIO = 0.26;
+const HERO_MAX_HEIGHT_DP = 210;
+
 const FEATURES = [
   ['lock-outline', text.features.lock],
   ['api', text.features.api],
@@ -27,6 +31,7 @@ const FEATURES = [
 
 export function ProSection(): ReactNode {
   const { purchase } = useStores();
+  const { height } = useWindowDimensions();
   const { isCompact } = useLayout();
   const isBusy = useStore(purchase, state => state.operation !== null);
   const entitlementState = useStoredValue(values => values.entitlementState);
@@ -35,7 +40,17 @@ export function ProSection(): ReactNode {
   return (
     <>
       <Card>
-        <View style={styles.hero}>
+        <View
+          style={[
+            styles.hero,
+            {
+              minHeight: Math.min(
+                height * HERO_HEIGHT_RATIO,
+                HERO_MAX_HEIGHT_DP,
+              ),
+            },
+          ]}
+        >
           <DimmedPhoto source={photos.picosDeEuropa} dimming={0.6} />
           <View style={styles.heroText}>
             <Badge label={entitlementLabel} isOnPhoto />
@@ -82,8 +97,8 @@ export function ProSection(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  hero: { minHeight: 210, justifyContent: 'flex-end' },
-  heroText: { paddingHorizontal: 20, paddingVertical: 26, gap: 8 },
+  hero: { justifyContent: 'flex-end' },
+  heroText: { paddingHorizontal: 20, paddingVertical: 20, gap: 8 },
   headline: { fontSize: 34, lineHeight: 42 },
   compactHeadline: { fontSize: 26, lineHeight: 32 },
   actions: { gap: 10 },
