@@ -53,6 +53,8 @@ export function createStorageStore({
   const writeRetry = deadlines.create(writeUnsavedChanges);
   /** Applied but not yet stored. The next write includes them. */
   let unsavedChanges: StoredChanges = {};
+  /** The changes of each save that is queued or being written. */
+  const pendingSaves = new Set<StoredChanges>();
 
   function getValues(): StoredValues {
     return store.getState().values;
@@ -74,26 +76,29 @@ export function createStorageStore({
     }
   }
 
+  async function writeChanges(changes: StoredChanges): Promise<void> {
+    if (store.getState().status !== 'loaded') {
+      throw new Error('Storage cannot be written before it has been read');
+    }
+    const includedChanges = unsavedChanges;
+    unsavedChanges = {};
+    try {
+      await keyValueStorage.setMany(
+        encodeStoredValues({ ...includedChanges, ...changes }),
+      );
+    } catch (error) {
+      unsavedChanges = { ...includedChanges, ...unsavedChanges };
+      throw error;
+    }
+    store.setState({ values: { ...getValues(), ...changes } });
+  }
+
   function save(changes: StoredChanges): Promise<void> {
-    return enqueue(async () => {
-      if (store.getState().status !== 'loaded') {
-        throw new Error('Storage cannot be written before it has been read');
-      }
-      const includedChanges = unsavedChanges;
-      unsavedChanges = {};
-      try {
-        await keyValueStorage.setMany(
-          encodeStoredValues({ ...includedChanges, ...changes }),
-        );
-      } catch (error) {
-        unsavedChanges = { ...includedChanges, ...unsavedChanges };
-        throw error;
-      }
-      // Changes applied during the write are newer than `changes`.
-      store.setState({
-        values: { ...getValues(), ...changes, ...unsavedChanges },
-      });
-    });
+    const pendingSave = { ...changes };
+    pendingSaves.add(pendingSave);
+    return enqueue(() =>
+      writeChanges(pendingSave).finally(() => pendingSaves.delete(pendingSave)),
+    );
   }
 
   async function writeUnsavedChanges(): Promise<void> {
@@ -108,6 +113,8 @@ export function createStorageStore({
 
   function applyAndSave(changes: StoredChanges): Promise<void> {
     unsavedChanges = { ...unsavedChanges, ...changes };
+    // An earlier save finishes later, and must not undo `changes`.
+    pendingSaves.forEach(pendingSave => Object.assign(pendingSave, changes));
     store.setState({ values: { ...getValues(), ...changes } });
     return writeUnsavedChanges();
   }
