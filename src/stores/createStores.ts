@@ -148,9 +148,10 @@ export function createStores(services: Services): Stores {
   };
 
   base.storage.load().then(() => {
+    // Subscribed first, so that overdue deadlines fire before a store reacts to a resume.
+    base.environment.watchResume(stores.checkDeadlines);
     page.start();
     base.environment.start();
-    base.environment.watchResume(stores.checkDeadlines);
     base.clock.refresh();
     // An ended trial changes the settings that the stores below start from.
     entitlement.start();

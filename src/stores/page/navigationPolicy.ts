@@ -73,6 +73,7 @@ export function createNavigationPolicy({
         notices.show('navigationBlocked');
         return false;
       }
+      page.recordNavigation(view, url);
       return true;
     },
   };

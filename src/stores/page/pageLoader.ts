@@ -20,6 +20,7 @@ export interface PageLoader {
   restart(): void;
   /** Unmounts every view, and stops retrying until the next load. */
   unload(): void;
+  recordNavigation(view: PageViewState, url: string): void;
   handleViewEvent(viewId: number, event: PageViewEvent): void;
 }
 
@@ -39,6 +40,8 @@ export function createPageLoader({
 }: Dependencies): PageLoader {
   const loadTimeout = deadlines.create(handleLoadTimeout);
   const nextLoad = deadlines.create(load);
+  /** Navigations in progress. A commit replaces the view, which drops its entry. */
+  const requestedUrls = new WeakMap<PageViewState, string>();
   let lastViewId = 0;
   let retryAttempt = 0;
   let crashCount = 0;
@@ -93,7 +96,7 @@ export function createPageLoader({
     if (pendingView?.landingUrl) {
       handleSuccess(pendingView, null);
     } else if (pendingView) {
-      handleFailure(pendingView, 'timeout', pendingView.url);
+      handleFailure(pendingView, 'timeout');
     }
   }
 
@@ -133,11 +136,7 @@ export function createPageLoader({
     }
   }
 
-  function handleFailure(
-    view: PageViewState,
-    cause: PageFailureCause,
-    url: string,
-  ): void {
+  function handleFailure(view: PageViewState, cause: PageFailureCause): void {
     const { visibleView, pendingView, failure } = store.getState();
     if (view === visibleView) {
       store.setState({ visibleView: null, httpErrorStatus: null });
@@ -148,7 +147,7 @@ export function createPageLoader({
     }
     scheduleRetry(
       environment.getState().isConnected ? cause : 'noNetwork',
-      url,
+      requestedUrls.get(view) ?? view.currentUrl,
       getRetryDelayMs(retryAttempt),
     );
     retryAttempt += 1;
@@ -180,11 +179,17 @@ export function createPageLoader({
       case 'loaded':
         return handleSuccess(view, event.httpErrorStatus);
       case 'failed':
-        return handleFailure(view, event.cause, view.url);
+        return handleFailure(view, event.cause);
       case 'crashed':
         return handleCrash(view);
     }
   }
 
-  return { load, restart, unload, handleViewEvent };
+  return {
+    load,
+    restart,
+    unload,
+    handleViewEvent,
+    recordNavigation: (view, url) => requestedUrls.set(view, url),
+  };
 }

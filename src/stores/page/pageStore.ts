@@ -9,7 +9,11 @@ import type { ActivityStore } from '../activityStore';
 import type { EnvironmentStore } from '../environmentStore';
 import type { StorageStore } from '../storageStore';
 import { createPageLoader } from './pageLoader';
-import { INITIAL_PAGE_STATE, type PageState } from './pageState';
+import {
+  INITIAL_PAGE_STATE,
+  type PageState,
+  type PageViewState,
+} from './pageState';
 
 /** Time for Android to destroy a web view after React has unmounted it. */
 const VIEW_TEARDOWN_MS = 500;
@@ -27,6 +31,8 @@ export interface PageStore extends ReadableStore<PageState> {
   /** The Panel calls this on each mount: its earlier views are gone. */
   handlePanelMount(): void;
   handleViewEvent(viewId: number, event: PageViewEvent): void;
+  /** Keeps an allowed link's or redirect's `url`, to name it if it fails. */
+  recordNavigation(view: PageViewState, url: string): void;
   recordPageTouch(): void;
 }
 
@@ -72,37 +78,37 @@ export function createPageStore({
   }
 
   function watchNetwork(): void {
-    watchState(
-      environment,
-      state => state.isConnected,
-      isConnected => {
-        const { failure, pendingView } = store.getState();
-        if (isConnected && (failure || pendingView)) {
-          loader.load();
-        }
-      },
-    );
-    // A switch between two networks can arrive without a disconnection.
-    watchState(
-      environment,
-      state => state.lanAddress,
-      lanAddress => {
-        const { failure, pendingView } = store.getState();
-        if (lanAddress !== null && failure && !pendingView) {
-          loader.load();
-        }
-      },
-    );
+    environment.subscribe(({ isConnected, lanAddress }, previous) => {
+      const { failure, pendingView } = store.getState();
+      const isReconnected = isConnected && !previous.isConnected;
+      // A switch between two networks can arrive without a disconnection.
+      const hasNewAddress =
+        lanAddress !== null && lanAddress !== previous.lanAddress;
+      // The first report of the address must not restart the first load.
+      if (isReconnected ? failure || pendingView : hasNewAddress && failure) {
+        loader.load();
+      }
+    });
+  }
+
+  /** A pause holds back a view's events, so even a healthy load can time out. */
+  function retryAfterPause(): void {
+    const { failure, pendingView } = store.getState();
+    if (failure && !pendingView) {
+      loader.load();
+    }
   }
 
   return {
     ...store,
     reload: loader.load,
+    recordNavigation: loader.recordNavigation,
     recordPageTouch,
     start() {
       loader.load();
       watchState(storage, state => state.values.pageUrl, showSavedPage);
       watchNetwork();
+      environment.watchResume(retryAfterPause);
     },
     async saveUrl(pageUrl) {
       const isUnchanged = pageUrl === storage.getValues().pageUrl;
@@ -128,7 +134,8 @@ export function createPageStore({
       }
     },
     handlePanelMount() {
-      if (store.getState().visibleView) {
+      const { visibleView, pendingView } = store.getState();
+      if (visibleView || pendingView?.landingUrl) {
         loader.unload();
         loader.load();
       }
