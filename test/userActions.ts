@@ -75,6 +75,9 @@ export async function openSettings(section?: string): Promise<void> {
 
 /** Moves the brightness slider through `levels`, without releasing it. */
 export async function dragBrightness(...levels: number[]): Promise<void> {
+  await runInAct(() =>
+    fireEvent(screen.getByLabelText('Brightness'), 'slidingStart'),
+  );
   for (const level of levels) {
     await runInAct(() =>
       fireEvent(screen.getByLabelText('Brightness'), 'valueChange', level),

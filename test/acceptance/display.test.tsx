@@ -1,7 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '../../src/constants/limits';
 import { muteConsole } from '../muteConsole';
-import { advanceTime, renderApp, type RenderOptions } from '../renderApp';
+import {
+  advanceTime,
+  renderApp,
+  runInAct,
+  type RenderOptions,
+} from '../renderApp';
 import { isStandbyShown } from '../screenQueries';
 import {
   dragBrightness,
@@ -33,6 +38,17 @@ describe('the brightness slider', () => {
     await dragBrightness(30);
 
     expect(device.display.brightness).toBe(30);
+  });
+
+  test("stores a screen reader's change, which has no drag", async () => {
+    const { device, restart } = await renderDisplaySettings();
+    await runInAct(() =>
+      fireEvent(screen.getByLabelText('Brightness'), 'valueChange', 75),
+    );
+
+    await restart();
+
+    expect(device.display.brightness).toBe(75);
   });
 
   test('sets a level that survives a restart', async () => {
