@@ -18,6 +18,8 @@ export interface PageLoader {
   load(): void;
   /** Loads as if no attempt had failed. */
   restart(): void;
+  /** Drops the attempt in progress, unless the visible page needs replacing. */
+  cancelLoad(): void;
   /** Unmounts every view, and stops retrying until the next load. */
   unload(): void;
   recordNavigation(view: PageViewState, url: string): void;
@@ -57,7 +59,13 @@ export function createPageLoader({
     loadTimeout.schedule(LOAD_TIMEOUT_MS);
     lastViewId += 1;
     store.setState({
-      pendingView: { id: lastViewId, url, landingUrl: null, currentUrl: url },
+      pendingView: {
+        id: lastViewId,
+        url,
+        landingUrl: null,
+        currentUrl: url,
+        isTemporary: url === store.getState().temporaryUrl,
+      },
     });
   }
 
@@ -65,6 +73,14 @@ export function createPageLoader({
     retryAttempt = 0;
     load();
     store.setState({ failure: null });
+  }
+
+  function cancelLoad(): void {
+    const { visibleView, failure, httpErrorStatus } = store.getState();
+    if (visibleView && !failure && httpErrorStatus === null) {
+      loadTimeout.cancel();
+      store.setState({ pendingView: null });
+    }
   }
 
   function unload(): void {
@@ -137,13 +153,17 @@ export function createPageLoader({
   }
 
   function handleFailure(view: PageViewState, cause: PageFailureCause): void {
-    const { visibleView, pendingView, failure } = store.getState();
+    const { visibleView, pendingView, failure, temporaryUrl } =
+      store.getState();
     if (view === visibleView) {
       store.setState({ visibleView: null, httpErrorStatus: null });
       if (pendingView || failure) {
         // An attempt is running or scheduled already.
         return;
       }
+    } else if (visibleView?.isTemporary && visibleView.url !== temporaryUrl) {
+      // A temporary page that has ended is not a frame to keep.
+      store.setState({ visibleView: null, httpErrorStatus: null });
     }
     scheduleRetry(
       environment.getState().isConnected ? cause : 'noNetwork',
@@ -188,6 +208,7 @@ export function createPageLoader({
   return {
     load,
     restart,
+    cancelLoad,
     unload,
     handleViewEvent,
     recordNavigation: (view, url) => requestedUrls.set(view, url),

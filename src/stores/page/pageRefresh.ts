@@ -25,43 +25,52 @@ export function startPageRefresh({
   keyboard,
   deadlines,
 }: Dependencies): void {
-  const nextReload = deadlines.create(() => {
+  const nextReturn = deadlines.create(reloadPage);
+  const nextRefresh = deadlines.create(() => {
+    reloadPage();
+    refreshViewId = page.getState().pendingView?.id;
+  });
+  let refreshViewId: number | undefined;
+
+  function reloadPage(): void {
     // A visitor can leave a form with the keyboard open.
     keyboard.hide();
     page.reload();
-  });
+  }
 
-  /** Returns `performance.now()` of the next reload, or Infinity for none. */
-  function getReloadAt(): number {
-    const state = page.getState();
-    if (
-      !state.visibleView ||
-      state.temporaryUrl !== null ||
-      getLoadState(state) !== 'showing'
-    ) {
-      return Infinity;
+  /** A touch also postpones a refresh that is loading already. */
+  function cancelRefresh(): void {
+    const { pendingView } = page.getState();
+    if (pendingView && pendingView.id === refreshViewId) {
+      page.cancelReload();
     }
+  }
+
+  function scheduleReloads(): void {
+    const state = page.getState();
     const { idleReturnMinutes, refreshMinutes } = storage.getValues();
     const { lastInteractionAt } = activity.getState();
+    const isShowingSavedPage =
+      state.visibleView !== null &&
+      state.temporaryUrl === null &&
+      getLoadState(state) === 'showing';
     const returnAt =
-      idleReturnMinutes > 0 && state.isTouched
+      isShowingSavedPage && idleReturnMinutes > 0 && state.isTouched
         ? lastInteractionAt + idleReturnMinutes * MINUTE_MS
         : Infinity;
     const refreshAt =
-      refreshMinutes > 0
+      isShowingSavedPage && refreshMinutes > 0
         ? Math.max(
             state.loadedAt + refreshMinutes * MINUTE_MS,
             lastInteractionAt + REFRESH_IDLE_MS,
           )
         : Infinity;
-    return Math.min(returnAt, refreshAt);
+    nextReturn.scheduleAt(returnAt);
+    nextRefresh.scheduleAt(refreshAt);
   }
 
-  function scheduleReload(): void {
-    nextReload.scheduleAt(getReloadAt());
-  }
-
-  storage.subscribe(scheduleReload);
-  activity.subscribe(scheduleReload);
-  page.subscribe(scheduleReload);
+  activity.subscribe(cancelRefresh);
+  storage.subscribe(scheduleReloads);
+  activity.subscribe(scheduleReloads);
+  page.subscribe(scheduleReloads);
 }

@@ -7,6 +7,8 @@ export interface PageViewState {
   /** Where the load ended after redirects. Null until it has committed. */
   landingUrl: string | null;
   currentUrl: string;
+  /** Whether `url` was a temporary page when the load started. */
+  isTemporary: boolean;
 }
 
 export interface PageFailure {

@@ -1,5 +1,6 @@
 import { TEST_PAGE_URL } from '../../../test/prepareDevice';
 import { advanceTime, startStores } from '../../../test/startStores';
+import type { Settings } from '../../types/model';
 import type { PageViewEvent } from '../../types/page';
 
 const OTHER_HOST_URL = 'https://elsewhere.test/login';
@@ -105,6 +106,49 @@ test('a commit before the Panel remounted does not make a hung load succeed', as
   await advanceTime(30_000);
 
   expect(page.getState().failure?.cause).toBe('timeout');
+});
+
+describe('a touch while the page reloads by itself', () => {
+  async function startReloading(changes: Partial<Settings>) {
+    const started = await startPage();
+    await started.stores.storage.save(changes);
+    started.finishLoad();
+    started.page.recordPageTouch();
+    await advanceTime(60_000);
+    return started;
+  }
+
+  test.each([
+    [59_999, undefined],
+    [60_000, 3],
+  ])(
+    'postpones a refresh: after %i ms view %s loads',
+    async (idleMs, viewId) => {
+      const { page } = await startReloading({ refreshMinutes: 1 });
+
+      page.recordPageTouch();
+      await advanceTime(idleMs);
+
+      expect(page.getState().pendingView?.id).toBe(viewId);
+    },
+  );
+
+  test('does not stop the return to the start page', async () => {
+    const { page } = await startReloading({ idleReturnMinutes: 1 });
+
+    page.recordPageTouch();
+
+    expect(page.getState().pendingView?.id).toBe(2);
+  });
+
+  test('does not stop a refresh once the visible page has failed', async () => {
+    const { page } = await startReloading({ refreshMinutes: 1 });
+    page.handleViewEvent(1, FAILED);
+
+    page.recordPageTouch();
+
+    expect(page.getState().pendingView?.id).toBe(2);
+  });
 });
 
 describe('the address of a failure', () => {

@@ -22,6 +22,8 @@ export interface PageStore extends ReadableStore<PageState> {
   start(): void;
   /** Loads the page again. The visible page stays until the load succeeds. */
   reload(): void;
+  /** Drops the load in progress if the visible page is healthy. */
+  cancelReload(): void;
   /** Stores a validated address and loads it, even if it is unchanged. */
   saveUrl(pageUrl: string): Promise<void>;
   /** Shows a validated address without saving it, then returns to `pageUrl`. */
@@ -102,6 +104,7 @@ export function createPageStore({
   return {
     ...store,
     reload: loader.load,
+    cancelReload: loader.cancelLoad,
     recordNavigation: loader.recordNavigation,
     recordPageTouch,
     start() {
