@@ -16,6 +16,8 @@ interface Press {
 }
 
 interface CornerHotspotProps {
+  /** A longer press is not a tap. */
+  maxTapMs?: number;
   onHold(): void;
   /** A short tap, at `x`, `y` dp from the window's top-left corner. */
   onTap(x: number, y: number): void;
@@ -23,6 +25,7 @@ interface CornerHotspotProps {
 
 /** Uses the responder system: Pressable cancels a long press after 10 dp of drift. */
 export function CornerHotspot({
+  maxTapMs = MAX_TAP_MS,
   onHold,
   onTap,
 }: CornerHotspotProps): ReactNode {
@@ -60,7 +63,7 @@ export function CornerHotspot({
   function handleRelease(): void {
     const press = pressRef.current;
     endPress();
-    if (press && performance.now() - press.startedAt <= MAX_TAP_MS) {
+    if (press && performance.now() - press.startedAt <= maxTapMs) {
       onTap(press.x, press.y);
     }
   }

@@ -62,7 +62,11 @@ export function StandbyScreen(): ReactNode {
         onPressIn={stores.standby.wake}
         onPress={stores.standby.wake}
       />
-      <CornerHotspot onHold={openSettings} onTap={stores.standby.wake} />
+      <CornerHotspot
+        maxTapMs={Infinity}
+        onHold={openSettings}
+        onTap={stores.standby.wake}
+      />
       <PresenceSensor />
     </Animated.View>
   );
