@@ -1,5 +1,6 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../../src/App';
+import { strings } from '../../src/constants/strings';
 import { createStores } from '../../src/stores/createStores';
 import type { FakeDevice } from '../createFakeDevice';
 import { SAMPLE_PATH } from '../previewProtocol';
@@ -34,6 +35,16 @@ async function applyScenario(
   });
 }
 
+/** After a touch, a browser also sends a click, to whatever the touch has opened. */
+function suppressHotspotClick(event: TouchEvent): void {
+  if (
+    event.target instanceof Element &&
+    event.target.ariaLabel === strings.panel.hotspot
+  ) {
+    event.preventDefault();
+  }
+}
+
 async function launchPreview(): Promise<void> {
   const parameters = new URLSearchParams(location.search);
   const browserDevice = createBrowserDevice();
@@ -47,6 +58,8 @@ async function launchPreview(): Promise<void> {
     await applyScenario(device, parseScenarioName(scenario));
   }
   startSavingState(browserDevice, controls);
+
+  document.addEventListener('touchend', suppressHotspotClick);
 
   const stores = createStores(services);
   window.preview = { controls, device, stores };

@@ -10,6 +10,7 @@ body,
 #app {
   display: flex;
   isolation: isolate;
+  user-select: none;
 }
 
 /* Android draws no focus ring; the app's fields color their own border. */

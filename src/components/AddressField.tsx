@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MAX_URL_LENGTH } from '../constants/limits';
 import { strings } from '../constants/strings';
 import type { PageUrlError } from '../utils/pageUrl';
 import { AppText } from './AppText';
@@ -31,6 +32,8 @@ export function AddressField({
           label={strings.address.label}
           icon="web"
           inputMode="url"
+          // Bounds the cost of a huge paste, which is still rejected as too long.
+          maxLength={2 * MAX_URL_LENGTH}
           enterKeyHint="go"
           placeholder={strings.address.placeholder}
           value={value}

@@ -13,6 +13,7 @@ const WARNINGS: Notice[] = [
   'siteDataFailed',
   'navigationBlocked',
   'systemScreenFailed',
+  'pinNotSet',
   'deviceOwnerUnavailable',
   'deviceOwnerFailed',
 ];
@@ -47,7 +48,6 @@ export function NoticePill(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // Above the sheets, which react-native-modal places at 2.
-  layer: { zIndex: 3, pointerEvents: 'none' },
+  layer: { pointerEvents: 'none' },
   message: { flexShrink: 1 },
 });

@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DOUBLE_TAP_MS } from '../constants/limits';
 import { colors, motion, radii, sizes } from '../constants/theme';
 
 interface SheetProps {
@@ -12,6 +13,19 @@ interface SheetProps {
 
 export function Sheet({ isOpen, onDismiss, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const openedAtRef = useRef(0);
+
+  useEffect(() => {
+    openedAtRef.current = performance.now();
+  }, [isOpen]);
+
+  /** The second tap of a double tap on the opening button lands on the backdrop. */
+  function handleBackdropPress(): void {
+    if (performance.now() - openedAtRef.current >= DOUBLE_TAP_MS) {
+      onDismiss();
+    }
+  }
+
   return (
     <Modal
       isVisible={isOpen}
@@ -25,7 +39,7 @@ export function Sheet({ isOpen, onDismiss, children }: SheetProps): ReactNode {
       swipeDirection="down"
       propagateSwipe
       onSwipeComplete={onDismiss}
-      onBackdropPress={onDismiss}
+      onBackdropPress={handleBackdropPress}
       onBackButtonPress={onDismiss}
       style={styles.modal}
     >

@@ -19,5 +19,7 @@ export const RECOVERY_CODE_LENGTH = 12;
 export const API_TOKEN_LENGTH = 32;
 
 export const CORNER_HOLD_MS = 3 * SECOND_MS;
+/** A second tap within this time belongs to the first. */
+export const DOUBLE_TAP_MS = 500;
 export const TRIAL_DURATION_MS = 24 * HOUR_MS;
 export const KEYSTORE_TIMEOUT_MS = 10 * SECOND_MS;

@@ -286,9 +286,11 @@ export const strings = {
       wrongRecoveryCode: 'Wrong recovery code',
       unreadablePin: 'Can’t check the PIN. Try again, or tap “Forgot PIN?”',
       unreadableRecoveryCode: 'Can’t check the code. Use the PIN instead.',
+      tooShort: 'Enter more digits',
       mismatch: 'The PINs didn’t match. Start again.',
       saveFailed: 'Couldn’t save the PIN. Try again.',
     },
+    currentPinHint: 'This needs the current PIN',
     lockout: (seconds: number) => `Too many tries. Try again in ${seconds} s`,
     digitCount: (count: number) => `${count} digits entered`,
     deleteDigit: 'Delete',
@@ -318,6 +320,7 @@ export const strings = {
       pin: ['Protect Settings with a PIN', 'Only you can change the panel'],
     },
     upsellHint: 'Pay once, for every tablet on your store account',
+    upsellAfterTrial: 'It stopped when your trial ended',
     trialHint:
       'When the trial ends, the lock and the remote API switch off and the PIN is paused.',
     trialEndedHint:
@@ -401,6 +404,7 @@ export const strings = {
     purchased: 'Sconce Pro is unlocked',
     restored: 'Purchase restored',
     pinSet: 'PIN set',
+    pinNotSet: 'The PIN was not set',
     pinChanged: 'PIN changed',
     pinRemoved: 'PIN removed',
     tokenRegenerated: 'New token created',

@@ -5,6 +5,7 @@ import { CornerHotspot } from '../components/CornerHotspot';
 import { OfflineBanner } from '../components/OfflineBanner';
 import { PagePlaceholder } from '../components/PagePlaceholder';
 import { PageViewStack } from '../components/PageViewStack';
+import { WakeGuard } from '../components/WakeGuard';
 import { useStores } from '../hooks/useAppContext';
 import type { PageViewHandle } from '../types/page';
 
@@ -28,6 +29,7 @@ export function PanelScreen({ visibleViewRef }: PanelScreenProps): ReactNode {
   return (
     <View style={styles.screen}>
       <PageViewStack visibleViewRef={visibleViewRef} />
+      <WakeGuard isAwake={isAwake} />
       {isAwake && !hasFrame && <PagePlaceholder />}
       {isAwake && failure && (
         <OfflineBanner

@@ -9,7 +9,7 @@ import { strings } from '../constants/strings';
 import { useStores } from '../hooks/useAppContext';
 import { AppNavigator } from './AppNavigator';
 
-/** The navigator with the sheets and the notice above it, once storage is read. */
+/** The navigator with the notice and the sheets above it, once storage is read. */
 export function RootScreen(): ReactNode {
   const { screen, storage, pinPrompt, confirmation } = useStores();
   const baseScreen = useStore(screen, state => state.baseScreen);
@@ -44,9 +44,9 @@ export function RootScreen(): ReactNode {
       >
         <AppNavigator baseScreen={baseScreen} />
       </View>
+      <NoticePill />
       <ConfirmSheet />
       <PinPrompt />
-      <NoticePill />
     </>
   );
 }

@@ -18,6 +18,7 @@ export type Notice =
   | 'purchased'
   | 'restored'
   | 'pinSet'
+  | 'pinNotSet'
   | 'pinChanged'
   | 'pinRemoved'
   | 'tokenRegenerated'

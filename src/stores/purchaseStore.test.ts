@@ -159,3 +159,13 @@ test('an error is cleared when Settings closes', async () => {
 
   expect(stores.purchase.getState().error).toBeNull();
 });
+
+test('an error is cleared when the trial starts', async () => {
+  const { stores, device } = await startStores({ scenario: 'free' });
+  device.billing.purchaseResult = 'error';
+  await stores.purchase.buy();
+
+  await stores.entitlement.startTrial();
+
+  expect(stores.purchase.getState().error).toBeNull();
+});

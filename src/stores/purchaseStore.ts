@@ -10,6 +10,7 @@ import type { EnvironmentStore } from './environmentStore';
 import type { LockStore } from './lockStore';
 import type { NoticeStore } from './noticeStore';
 import type { ScreenStore } from './screenStore';
+import type { StorageStore } from './storageStore';
 
 /** Counted in the foreground only: time in the store's own screens is the user's. */
 const STORE_TIMEOUT_MS = 30 * SECOND_MS;
@@ -30,6 +31,7 @@ export interface PurchaseStore extends ReadableStore<PurchaseState> {
 }
 
 interface Dependencies {
+  storage: StorageStore;
   entitlement: EntitlementRules;
   environment: EnvironmentStore;
   screen: ScreenStore;
@@ -40,6 +42,7 @@ interface Dependencies {
 }
 
 export function createPurchaseStore({
+  storage,
   entitlement,
   environment,
   screen,
@@ -92,6 +95,10 @@ export function createPurchaseStore({
     return status.isOwned;
   }
 
+  function clearError(): void {
+    store.setState({ error: null });
+  }
+
   function restartTimeout(): void {
     const isWaiting =
       store.getState().operation !== null &&
@@ -138,11 +145,8 @@ export function createPurchaseStore({
       environment.watchResume(verifyInBackground);
       watchState(environment, state => state.isForeground, restartTimeout);
       watchState(store, state => state.operation, restartTimeout);
-      watchState(
-        screen,
-        state => state.isSettingsOpen,
-        () => store.setState({ error: null }),
-      );
+      watchState(screen, state => state.isSettingsOpen, clearError);
+      watchState(storage, state => state.values.entitlementState, clearError);
     },
   };
 }

@@ -129,14 +129,17 @@ describe('the port', () => {
     expect(getBoundPorts()).toEqual([port]);
   });
 
-  test.each(['1023', '65536', '', '2323.5'])('%p is rejected', async text => {
-    const { getBoundPorts } = await renderApiSection();
+  test.each(['1023', '65536', '', '2323.5', '0x9a7'])(
+    '%p is rejected',
+    async text => {
+      const { getBoundPorts } = await renderApiSection();
 
-    await savePort(text);
+      await savePort(text);
 
-    expect(screen.getByText(INVALID_PORT_MESSAGE)).toBeOnTheScreen();
-    expect(getBoundPorts()).toEqual([2323]);
-  });
+      expect(screen.getByText(INVALID_PORT_MESSAGE)).toBeOnTheScreen();
+      expect(getBoundPorts()).toEqual([2323]);
+    },
+  );
 
   test('is saved when Settings closes during editing', async () => {
     const { getBoundPorts } = await renderApiSection();

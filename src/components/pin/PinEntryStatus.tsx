@@ -18,9 +18,10 @@ interface PinEntryStatusProps {
 
 /** The keypad's title, the digits entered so far, and a hint or an error. */
 export function PinEntryStatus({ stepName }: PinEntryStatusProps): ReactNode {
-  const { pin, pinPrompt } = useStores();
+  const { pin, pinPrompt, screen } = useStores();
   const { isShort } = useLayout();
   const { digits, error } = useStore(pinPrompt);
+  const isSettingsOpen = useStore(screen, state => state.isSettingsOpen);
   const lockoutSeconds = useSecondsUntil(
     useStore(pin, state => state.lockoutEndsAt),
   );
@@ -32,8 +33,11 @@ export function PinEntryStatus({ stepName }: PinEntryStatusProps): ReactNode {
         'warning',
       ];
     }
-    return error
-      ? [strings.pinPrompt.errors[error], 'danger']
+    if (error) {
+      return [strings.pinPrompt.errors[error], 'danger'];
+    }
+    return stepName === 'enterPin' && isSettingsOpen
+      ? [strings.pinPrompt.currentPinHint, 'secondaryText']
       : [strings.pinPrompt.hints[stepName], 'secondaryText'];
   }
 

@@ -16,6 +16,7 @@ export type PinPromptError =
   | 'wrongRecoveryCode'
   | 'unreadablePin'
   | 'unreadableRecoveryCode'
+  | 'tooShort'
   | 'mismatch'
   | 'saveFailed';
 

@@ -44,6 +44,25 @@ describe('choosing a PIN', () => {
     expect(stores.pinPrompt.getState().step).toEqual(step);
   });
 
+  test.each([
+    ['', null],
+    ['123', 'tooShort'],
+  ])('the digits "%s" give the error %s', async (digits, error) => {
+    const { stores } = await startAtNewPin();
+
+    await submitDigits(stores, digits);
+
+    expect(stores.pinPrompt.getState().error).toBe(error);
+  });
+
+  test('cancelling at the recovery code says that no PIN was set', async () => {
+    const { stores } = await startAtRecoveryCode();
+
+    stores.pinPrompt.cancel();
+
+    expect(stores.notices.getState().notice).toBe('pinNotSet');
+  });
+
   test.each(['free', 'trial-expired'] as const)(
     'does not start in the %s state',
     async scenario => {

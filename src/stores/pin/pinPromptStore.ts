@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { DOUBLE_TAP_MS } from '../../constants/limits';
 import type { ReadableStore } from '../../types/store';
 import { hasPin, isProActive } from '../../utils/entitlement';
 import { logFailure } from '../../utils/logFailure';
@@ -14,11 +15,6 @@ import {
 } from './submitPinStep';
 
 const CLEARED_ENTRY = { digits: '', error: null, isSubmitting: false };
-/**
- * "I saved it" can appear where the confirm key was, so the second tap of a
- * double tap would dismiss the recovery code unseen.
- */
-const DOUBLE_TAP_TIMEOUT_MS = 500;
 
 export interface PinPromptStore extends ReadableStore<PinPromptState> {
   /** Resolves true after the PIN or the recovery code, or at once with no PIN. */
@@ -72,12 +68,20 @@ export function createPinPromptStore(
   async function submit(): Promise<void> {
     const step = getEditableStep();
     const { digits } = store.getState();
-    if (!step || digits.length < getDigitLimits(step).min) {
+    if (!step) {
       return;
     }
+    if (digits.length < getDigitLimits(step).min) {
+      // With no digits, this is a double tap, and the first tap's result stays.
+      if (digits !== '') {
+        store.setState({ error: 'tooShort' });
+      }
+      return;
+    }
+    // "I saved it" can appear where the confirm key was.
     if (
       step.name === 'showRecoveryCode' &&
-      performance.now() - lastResultAt < DOUBLE_TAP_TIMEOUT_MS
+      performance.now() - lastResultAt < DOUBLE_TAP_MS
     ) {
       return;
     }
@@ -104,7 +108,14 @@ export function createPinPromptStore(
     ...store,
     requestPin,
     submit,
-    cancel: () => closePrompt(false),
+    cancel() {
+      const { step, isSubmitting } = store.getState();
+      if (step?.name === 'showRecoveryCode' && !isSubmitting) {
+        // The installer may have written the code down already.
+        notices.show('pinNotSet');
+      }
+      closePrompt(false);
+    },
     async choosePin() {
       if (isProActive(storage.getValues()) && (await requestPin())) {
         await openPrompt({ name: 'choosePin' });

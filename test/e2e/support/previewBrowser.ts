@@ -46,7 +46,10 @@ export function setUpPreviewBrowser(): PreviewBrowser {
     getErrors: () => errors.filter(text => !LIBRARY_ERROR_PATTERN.test(text)),
 
     async openPreview(scenario) {
-      const context = await browser.newContext({ viewport: VIEWPORT });
+      const context = await browser.newContext({
+        viewport: VIEWPORT,
+        hasTouch: true,
+      });
       context.setDefaultTimeout(STEP_TIMEOUT_MS);
       context.on('weberror', error => errors.push(error.error().message));
       context.on('console', message => {

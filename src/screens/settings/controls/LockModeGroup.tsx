@@ -11,6 +11,7 @@ import {
 } from '../../../components/SegmentedControl';
 import { strings } from '../../../constants/strings';
 import { useStores } from '../../../hooks/useAppContext';
+import { useLayout } from '../../../hooks/useLayout';
 import { useStoredValue } from '../../../hooks/useStoredValue';
 import type { LockMode } from '../../../types/model';
 import {
@@ -27,6 +28,7 @@ export function LockModeGroup(): ReactNode {
   const lockMode = useStoredValue(getEnforcedLockMode);
   const hasPro = useStoredValue(isProActive);
   const isPinSet = useStoredValue(hasPin);
+  const { isCompact } = useLayout();
   const isLocked = activeMode !== 'none';
 
   const segments: Segment<LockMode>[] = [
@@ -35,7 +37,7 @@ export function LockModeGroup(): ReactNode {
     {
       value: 'deviceOwner',
       label: text.modes.deviceOwner,
-      icon: isDeviceOwner ? undefined : 'lock-outline',
+      icon: isDeviceOwner || isCompact ? undefined : 'lock-outline',
       isDisabled: !hasPro,
     },
   ];

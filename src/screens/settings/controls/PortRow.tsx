@@ -16,7 +16,11 @@ export function PortRow(): ReactNode {
   const { settingsActions } = useStores();
   const savedPort = useStoredValue(values => values.apiPort);
   const [draft, setDraft] = useState<string | null>(null);
-  const port = apiPortSchema.safeParse(Number(draft ?? savedPort));
+  const portText = draft ?? String(savedPort);
+  // `Number` alone would also accept `0x9a7` and `2e3`.
+  const port = apiPortSchema.safeParse(
+    /^\s*\d+\s*$/.test(portText) ? Number(portText) : NaN,
+  );
 
   async function savePort(): Promise<void> {
     if (port.success && port.data !== savedPort) {
@@ -53,7 +57,7 @@ export function PortRow(): ReactNode {
         inputMode="numeric"
         enterKeyHint="done"
         selectTextOnFocus
-        value={draft ?? String(savedPort)}
+        value={portText}
         hasError={!port.success}
         frameStyle={styles.frame}
         style={styles.input}

@@ -15,6 +15,9 @@ interface ProOfferProps {
 /** Heads a paid section while Pro is inactive. */
 export function ProOffer({ title }: ProOfferProps): ReactNode {
   const hasPro = useStoredValue(isProActive);
+  const hasTrialEnded = useStoredValue(
+    values => values.entitlementState === 'trialExpired',
+  );
   if (hasPro) {
     return null;
   }
@@ -24,7 +27,11 @@ export function ProOffer({ title }: ProOfferProps): ReactNode {
         <Row
           leading={<IconTile name="star-four-points-outline" isAccented />}
           title={title}
-          subtitle={strings.pro.upsellHint}
+          subtitle={
+            hasTrialEnded
+              ? strings.pro.upsellAfterTrial
+              : strings.pro.upsellHint
+          }
         />
         <View style={styles.buttons}>
           <PurchaseButtons />

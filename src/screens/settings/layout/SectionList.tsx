@@ -42,7 +42,7 @@ export function SectionList({
               <AppText
                 variant="caption"
                 color="secondaryText"
-                numberOfLines={1}
+                numberOfLines={2}
               >
                 {summaries[section.id]}
               </AppText>

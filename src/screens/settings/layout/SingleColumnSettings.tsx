@@ -1,19 +1,46 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import { Brand } from '../../../components/Brand';
 import { strings } from '../../../constants/strings';
 import { colors, sizes } from '../../../constants/theme';
 import { useLayout } from '../../../hooks/useLayout';
-import { SECTIONS } from '../sections';
+import { SECTIONS, type Section } from '../sections';
 import { CloseButton } from './CloseButton';
 import { SectionView } from './SectionView';
 
-export function SingleColumnSettings(): ReactNode {
+const TOP_PADDING_DP = 28;
+
+interface SingleColumnSettingsProps {
+  initialSection: Section;
+}
+
+export function SingleColumnSettings({
+  initialSection,
+}: SingleColumnSettingsProps): ReactNode {
   const { isCompact } = useLayout();
   const gutter = { paddingHorizontal: isCompact ? 16 : 32 };
+  const scrollViewRef = useRef<ScrollView>(null);
+  const needsScrollRef = useRef(initialSection !== SECTIONS[0]);
+
+  function scrollToInitialSection({ nativeEvent }: LayoutChangeEvent): void {
+    if (needsScrollRef.current) {
+      needsScrollRef.current = false;
+      scrollViewRef.current?.scrollTo({
+        y: nativeEvent.layout.y - TOP_PADDING_DP,
+        animated: false,
+      });
+    }
+  }
+
   return (
     <>
       <ScrollView
+        ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, gutter]}
       >
@@ -21,7 +48,14 @@ export function SingleColumnSettings(): ReactNode {
           <Brand label={strings.settings.title} logoSize={40} />
         </View>
         {SECTIONS.map(section => (
-          <SectionView key={section.id} section={section} />
+          <View
+            key={section.id}
+            onLayout={
+              section === initialSection ? scrollToInitialSection : undefined
+            }
+          >
+            <SectionView section={section} />
+          </View>
         ))}
       </ScrollView>
       <View style={[styles.footer, gutter]}>
@@ -32,7 +66,7 @@ export function SingleColumnSettings(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingVertical: 28, gap: 48 },
+  content: { paddingVertical: TOP_PADDING_DP, gap: 48 },
   brand: {
     width: '100%',
     maxWidth: sizes.contentMaxWidth,

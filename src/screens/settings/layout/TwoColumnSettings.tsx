@@ -1,23 +1,30 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Brand } from '../../../components/Brand';
 import { strings } from '../../../constants/strings';
 import { colors } from '../../../constants/theme';
 import { useStores } from '../../../hooks/useAppContext';
-import { SECTIONS, type Section } from '../sections';
+import type { Section } from '../sections';
 import { CloseButton } from './CloseButton';
 import { SectionList } from './SectionList';
 import { SectionView } from './SectionView';
 
-export function TwoColumnSettings(): ReactNode {
+interface TwoColumnSettingsProps {
+  selectedSection: Section;
+  onSelect(section: Section): void;
+}
+
+export function TwoColumnSettings({
+  selectedSection,
+  onSelect,
+}: TwoColumnSettingsProps): ReactNode {
   const { settingsActions } = useStores();
-  const [selectedSection, setSelectedSection] = useState(SECTIONS[0]);
 
   function selectSection(section: Section): void {
     if (section.id === 'siteData') {
       settingsActions.clearSiteData();
     } else {
-      setSelectedSection(section);
+      onSelect(section);
     }
   }
 
