@@ -4,13 +4,13 @@ import { isProActive } from '../utils/entitlement';
 import { useStores } from './useAppContext';
 import { useStoredValue } from './useStoredValue';
 
-export interface ApiStatus {
+interface ApiSummary {
   status: ApiListenerStatus | 'proRequired';
   /** `host:port`, or null without a network. */
   authority: string | null;
 }
 
-export function useApiStatus(): ApiStatus {
+export function useApiStatus(): ApiSummary {
   const { apiListener, environment } = useStores();
   const status = useStore(apiListener, state => state.status);
   const lanAddress = useStore(environment, state => state.lanAddress);

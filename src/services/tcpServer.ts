@@ -3,6 +3,8 @@ import type {
   TcpListenResult,
   TcpServer,
 } from '../types/tcp';
+import { createTaskQueue, type EnqueueTask } from '../utils/createTaskQueue';
+import { waitMs } from '../utils/timing';
 import { attachTcpConnection } from './tcpConnection';
 import { SingleUseServer } from './tcpSingleUseServer';
 
@@ -13,18 +15,16 @@ const BIND_RETRY_DELAY_MS = 100;
 /** The library's errors have no `code`, only the Java exception's message. */
 const PORT_IN_USE_PATTERN = /EADDRINUSE|Address already in use/i;
 
-type RunInOrder = <Result>(task: () => Promise<Result>) => Promise<Result>;
-
 function bindOnce(
   options: TcpListenOptions,
-  runInOrder: RunInOrder,
+  enqueue: EnqueueTask,
 ): Promise<TcpListenResult> {
   return new Promise(resolve => {
     let state: 'binding' | 'listening' | 'closed' = 'binding';
     // With the default, the library closes as soon as a client stops sending.
     const server = new SingleUseServer({ allowHalfOpen: true });
 
-    function close(): Promise<void> {
+    function closeServer(): Promise<void> {
       state = 'closed';
       return server.close().released;
     }
@@ -55,7 +55,7 @@ function bindOnce(
       state = 'listening';
       resolve({
         status: 'listening',
-        listener: { close: () => runInOrder(close) },
+        listener: { close: () => enqueue(closeServer) },
       });
     });
   });
@@ -63,27 +63,20 @@ function bindOnce(
 
 async function bindWithRetry(
   options: TcpListenOptions,
-  runInOrder: RunInOrder,
+  enqueue: EnqueueTask,
 ): Promise<TcpListenResult> {
   for (let attempt = 1; ; attempt += 1) {
-    const result = await bindOnce(options, runInOrder);
+    const result = await bindOnce(options, enqueue);
     if (result.status !== 'portInUse' || attempt === BIND_ATTEMPT_COUNT) {
       return result;
     }
-    await new Promise<void>(resolve =>
-      setTimeout(resolve, BIND_RETRY_DELAY_MS),
-    );
+    await waitMs(BIND_RETRY_DELAY_MS);
   }
 }
 
 export function createTcpServer(): TcpServer {
   // The native module binds and closes on two threads, in no defined order.
-  let lastTask: Promise<unknown> = Promise.resolve();
-  const runInOrder: RunInOrder = task => {
-    const result = lastTask.then(task, task);
-    lastTask = result;
-    return result;
-  };
+  const enqueue = createTaskQueue();
 
   return {
     async listen(options) {
@@ -91,7 +84,7 @@ export function createTcpServer(): TcpServer {
       if (options.host === '' || options.host === '0.0.0.0') {
         return { status: 'failed' };
       }
-      return runInOrder(() => bindWithRetry(options, runInOrder));
+      return enqueue(() => bindWithRetry(options, enqueue));
     },
   };
 }

@@ -1,10 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 import type { Display } from '../types/services';
 import type { ReadableStore } from '../types/store';
+import { watchState } from '../utils/watchState';
 import type { ScreenStore } from './screenStore';
 import type { StandbyStore } from './standbyStore';
 import type { StorageStore } from './storageStore';
-import { watchState } from '../utils/watchState';
 
 export interface BrightnessState {
   /** The slider's level during a drag. It is applied but not stored. */

@@ -1,8 +1,8 @@
+import { HOUR_MS } from '../constants/limits';
 import type { BillingStatus } from '../types/billing';
 import type { EntitlementState } from '../types/model';
 import type { DeadlineGroup } from '../utils/createDeadlineGroup';
 import { getTrialEndMs } from '../utils/entitlement';
-import { HOUR_MS } from '../constants/limits';
 import type { ClockStore } from './clockStore';
 import type { StorageStore } from './storageStore';
 

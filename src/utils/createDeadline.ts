@@ -18,7 +18,7 @@ export function createDeadline(onDue: () => void): Deadline {
     dueAt = Infinity;
   }
 
-  function fire(): void {
+  function runCallback(): void {
     cancel();
     onDue();
   }
@@ -27,7 +27,7 @@ export function createDeadline(onDue: () => void): Deadline {
     cancel();
     if (delayMs !== Infinity) {
       dueAt = performance.now() + delayMs;
-      timer = setTimeout(fire, Math.max(0, Math.ceil(delayMs)));
+      timer = setTimeout(runCallback, Math.max(0, Math.ceil(delayMs)));
     }
   }
 
@@ -37,7 +37,7 @@ export function createDeadline(onDue: () => void): Deadline {
     scheduleAt: uptimeMs => schedule(uptimeMs - performance.now()),
     check() {
       if (performance.now() >= dueAt) {
-        fire();
+        runCallback();
       }
     },
   };

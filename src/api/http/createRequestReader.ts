@@ -63,7 +63,7 @@ export function createRequestReader(listener: RequestListener): RequestReader {
     },
   });
 
-  function fail(response: HttpResponse): void {
+  function reportError(response: HttpResponse): void {
     if (!isDone) {
       isDone = true;
       listener.onError(response);
@@ -73,7 +73,7 @@ export function createRequestReader(listener: RequestListener): RequestReader {
   function checkHead(parsedHead: RequestHead): void {
     const framingError = findFramingError(parsedHead);
     if (framingError) {
-      fail(framingError);
+      reportError(framingError);
     } else if (parsedHead.expectsContinue) {
       listener.onContinueExpected();
     }
@@ -82,7 +82,7 @@ export function createRequestReader(listener: RequestListener): RequestReader {
   function parseInput(): void {
     const length = inputLength - parsedLength;
     if (parser.execute(input, parsedLength, length) instanceof Error) {
-      fail(MALFORMED_REQUEST);
+      reportError(MALFORMED_REQUEST);
     }
     parsedLength = inputLength;
   }
@@ -90,9 +90,9 @@ export function createRequestReader(listener: RequestListener): RequestReader {
   /** Parses at each line end, so that `headLength` is exact. */
   function readHeadByte(byte: number): void {
     if (inputLength === MAX_HEAD_BYTES) {
-      fail(HEAD_TOO_LARGE);
+      reportError(HEAD_TOO_LARGE);
     } else if (inputLength === 0 && byte === TLS_HANDSHAKE_RECORD) {
-      fail(TLS_UNSUPPORTED);
+      reportError(TLS_UNSUPPORTED);
     } else {
       input[inputLength++] = byte;
       if (byte === LINE_FEED) {
@@ -109,7 +109,7 @@ export function createRequestReader(listener: RequestListener): RequestReader {
       parseInput();
     }
     if (bytes.length > allowedLength) {
-      fail(BODY_TOO_LARGE);
+      reportError(BODY_TOO_LARGE);
     }
   }
 

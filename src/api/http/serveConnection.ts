@@ -54,7 +54,7 @@ export function serveConnection(
     connection.destroy();
   }
 
-  async function respond(request: HttpRequest): Promise<void> {
+  async function answerRequest(request: HttpRequest): Promise<void> {
     phase = 'responding';
     deadline.schedule(RESPONSE_TIMEOUT_MS);
     let response: HttpResponse;
@@ -73,7 +73,7 @@ export function serveConnection(
     connection.write(encodeResponse(response));
   }
 
-  function drain(byteCount: number): void {
+  function drainInput(byteCount: number): void {
     drainedByteCount += byteCount;
     if (drainedByteCount > MAX_DRAIN_BYTES) {
       phase = 'closing';
@@ -87,12 +87,12 @@ export function serveConnection(
     if (phase === 'reading') {
       reader ??= createRequestReader({
         onContinueExpected: () => connection.write(CONTINUE_BYTES),
-        onRequest: respond,
+        onRequest: answerRequest,
         onError: rejectRequest,
       });
       reader.read(bytes);
     } else if (phase === 'draining' || phase === 'responding') {
-      drain(bytes.length);
+      drainInput(bytes.length);
     }
   }
 

@@ -33,7 +33,7 @@ export function createEventQueue(
     }
   }
 
-  function report(event: PageViewEvent): void {
+  function reportEvent(event: PageViewEvent): void {
     timers.delete(event);
     if (event.type === 'failed') {
       end(event);
@@ -47,7 +47,7 @@ export function createEventQueue(
       if (!hasEnded) {
         timers.set(
           event,
-          setTimeout(() => report(event), SETTLE_DELAY_MS),
+          setTimeout(() => reportEvent(event), SETTLE_DELAY_MS),
         );
       }
     },

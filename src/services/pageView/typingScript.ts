@@ -19,7 +19,7 @@ export const TYPING_SCRIPT = `(() => {
     const isTyping = event.isTrusted && event instanceof InputEvent;
     if (isTyping && performance.now() - lastPostTime >= ${TYPED_THROTTLE_MS}) {
       lastPostTime = performance.now();
-      window.ReactNativeWebView.postMessage('typed');
+      window.ReactNativeWebView.postMessage('${TYPED_MESSAGE}');
     }
   }, true);
 })();`;

@@ -3,8 +3,6 @@ import type { PresenceCameraProps } from '../../types/camera';
 import { loadCameraSession } from './loadCameraSession';
 import { toError } from './toError';
 
-export type { PresenceCameraProps };
-
 /** Runs the front camera, with no preview, for as long as it is mounted. */
 export function PresenceCamera({
   onFrame,

@@ -34,22 +34,22 @@ test.each([
   const { stores, device } = await startStores(OPTIONS);
   device.secretStorage.delayMs = delayMs;
 
-  const verdict = stores.pin.verifyPin(TEST_PIN);
+  const result = stores.pin.verifyPin(TEST_PIN);
   await advanceTime(delayMs);
 
-  expect(await verdict).toBe(expected);
+  expect(await result).toBe(expected);
 });
 
 test('the recovery code does not wait for a pending Keystore read', async () => {
   const { stores, device } = await startStores(OPTIONS);
   device.secretStorage.delayMs = HOUR_MS;
   stores.pin.verifyPin(TEST_PIN);
-  const onVerdict = jest.fn();
+  const onResult = jest.fn();
 
-  stores.pin.verifyRecoveryCode(TEST_RECOVERY_CODE).then(onVerdict);
+  stores.pin.verifyRecoveryCode(TEST_RECOVERY_CODE).then(onResult);
   await advanceTime(0);
 
-  expect(onVerdict).toHaveBeenCalledWith('correct');
+  expect(onResult).toHaveBeenCalledWith('correct');
 });
 
 test('the lockout starts even when storage cannot be written', async () => {

@@ -22,12 +22,12 @@ describe('failures', () => {
   test.each([
     [4, 'correct'],
     [5, 'lockedOut'],
-  ])('after failure %i the PIN is %s', async (failureCount, verdict) => {
+  ])('after failure %i the PIN is %s', async (failureCount, result) => {
     const { stores } = await startWithPin(failureCount - 1);
 
     await stores.pin.verifyPin(WRONG_PIN);
 
-    expect(await stores.pin.verifyPin(TEST_PIN)).toBe(verdict);
+    expect(await stores.pin.verifyPin(TEST_PIN)).toBe(result);
   });
 
   test('a wrong recovery code counts toward the same lockout', async () => {
@@ -52,12 +52,12 @@ describe('failures', () => {
   test('a failure is not reported before it is stored', async () => {
     const { stores, device } = await startWithPin();
     device.keyValueStorage.holdWrites();
-    const onVerdict = jest.fn();
+    const onResult = jest.fn();
 
-    stores.pin.verifyPin(WRONG_PIN).then(onVerdict);
+    stores.pin.verifyPin(WRONG_PIN).then(onResult);
     await advanceTime(0);
 
-    expect(onVerdict).not.toHaveBeenCalled();
+    expect(onResult).not.toHaveBeenCalled();
   });
 
   test('the count survives a restart', async () => {
@@ -80,12 +80,12 @@ describe('failures', () => {
   test('a correct PIN does not wait for that reset to be stored', async () => {
     const { stores, device } = await startWithPin(1);
     device.keyValueStorage.holdWrites();
-    const onVerdict = jest.fn();
+    const onResult = jest.fn();
 
-    stores.pin.verifyPin(TEST_PIN).then(onVerdict);
+    stores.pin.verifyPin(TEST_PIN).then(onResult);
     await advanceTime(0);
 
-    expect(onVerdict).toHaveBeenCalledWith('correct');
+    expect(onResult).toHaveBeenCalledWith('correct');
   });
 });
 
@@ -97,13 +97,13 @@ describe('a lockout', () => {
     [60_000, -HOUR_MS, 'correct'],
   ])(
     'after %i ms, with the clock moved by %i ms, gives %s',
-    async (elapsedMs, clockShiftMs, verdict) => {
+    async (elapsedMs, clockShiftMs, result) => {
       const { stores } = await startLockedOut();
       jest.setSystemTime(Date.now() + clockShiftMs);
 
       await advanceTime(elapsedMs);
 
-      expect(await stores.pin.verifyPin(TEST_PIN)).toBe(verdict);
+      expect(await stores.pin.verifyPin(TEST_PIN)).toBe(result);
     },
   );
 
@@ -115,13 +115,13 @@ describe('a lockout', () => {
     [-HOUR_MS, 60_000, 'correct'],
   ])(
     'after a restart that moved the clock by %i ms, and %i ms more, gives %s',
-    async (downtimeMs, elapsedMs, verdict) => {
+    async (downtimeMs, elapsedMs, result) => {
       const { restart } = await startLockedOut();
       const { pin } = await restart(downtimeMs);
 
       await advanceTime(elapsedMs);
 
-      expect(await pin.verifyPin(TEST_PIN)).toBe(verdict);
+      expect(await pin.verifyPin(TEST_PIN)).toBe(result);
     },
   );
 

@@ -13,7 +13,11 @@ const LOCKOUT_FAILURE_COUNT = 5;
 const LOCKOUT_MS = 60 * SECOND_MS;
 const NO_FAILURES = { pinFailureCount: 0, pinLockedUntil: null };
 
-export type Verdict = 'correct' | 'wrong' | 'lockedOut' | 'unreadable';
+export type VerificationResult =
+  | 'correct'
+  | 'wrong'
+  | 'lockedOut'
+  | 'unreadable';
 
 export interface PinState {
   /** `performance.now()` at which the lockout ends. */
@@ -23,8 +27,8 @@ export interface PinState {
 /** The PIN, its recovery code and their shared lockout. */
 export interface PinStore extends ReadableStore<PinState> {
   start(): void;
-  verifyPin(pin: string): Promise<Verdict>;
-  verifyRecoveryCode(recoveryCode: string): Promise<Verdict>;
+  verifyPin(pin: string): Promise<VerificationResult>;
+  verifyRecoveryCode(recoveryCode: string): Promise<VerificationResult>;
   enablePin(pin: string, recoveryCode: string): Promise<void>;
   /** The recovery code stays valid. */
   replacePin(pin: string): Promise<void>;
@@ -76,7 +80,7 @@ export function createPinStore({
   async function compareWithHash(
     secret: string,
     hash: string,
-  ): Promise<Verdict> {
+  ): Promise<VerificationResult> {
     if (store.getState().lockoutEndsAt !== null) {
       return 'lockedOut';
     }
@@ -94,7 +98,7 @@ export function createPinStore({
   async function verifyEntry(
     secret: string,
     readHash: () => Promise<string | null>,
-  ): Promise<Verdict> {
+  ): Promise<VerificationResult> {
     try {
       // Read outside the queue, where a slow Keystore would block recovery.
       const hash = await readHash();

@@ -5,7 +5,7 @@ import { generateRandomString } from '../../utils/generateRandomString';
 import type { NoticeStore } from '../noticeStore';
 import type { StorageStore } from '../storageStore';
 import type { PinPromptError, PinStep } from './pinPromptState';
-import type { PinStore, Verdict } from './pinStore';
+import type { PinStore, VerificationResult } from './pinStore';
 
 export interface PinStepDependencies {
   storage: StorageStore;
@@ -18,15 +18,18 @@ export type PinStepResult =
   | 'completed'
   | { step: PinStep; error: PinPromptError | null };
 
-type VerdictErrors = Record<Exclude<Verdict, 'correct'>, PinPromptError | null>;
+type ErrorsByResult = Record<
+  Exclude<VerificationResult, 'correct'>,
+  PinPromptError | null
+>;
 
-const PIN_ERRORS: VerdictErrors = {
+const PIN_ERRORS: ErrorsByResult = {
   wrong: 'wrongPin',
   unreadable: 'unreadablePin',
   lockedOut: null,
 };
 
-const RECOVERY_CODE_ERRORS: VerdictErrors = {
+const RECOVERY_CODE_ERRORS: ErrorsByResult = {
   wrong: 'wrongRecoveryCode',
   unreadable: 'unreadableRecoveryCode',
   lockedOut: null,
@@ -40,15 +43,15 @@ export async function submitPinStep(
 ): Promise<PinStepResult> {
   switch (step.name) {
     case 'enterPin': {
-      const verdict = await pin.verifyPin(digits);
-      return verdict === 'correct'
+      const result = await pin.verifyPin(digits);
+      return result === 'correct'
         ? 'completed'
-        : { step, error: PIN_ERRORS[verdict] };
+        : { step, error: PIN_ERRORS[result] };
     }
     case 'enterRecoveryCode': {
-      const verdict = await pin.verifyRecoveryCode(digits);
-      if (verdict !== 'correct') {
-        return { step, error: RECOVERY_CODE_ERRORS[verdict] };
+      const result = await pin.verifyRecoveryCode(digits);
+      if (result !== 'correct') {
+        return { step, error: RECOVERY_CODE_ERRORS[result] };
       }
       // The code is correct, so it grants access even if the removal fails.
       await notices.report(pin.removePin(), {

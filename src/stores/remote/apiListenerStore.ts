@@ -60,7 +60,7 @@ export function createApiListenerStore({
 
   function start(handler: ConnectionHandler): void {
     const enqueue = createTaskQueue();
-    const retry = deadlines.create(rebind);
+    const retry = deadlines.create(rebindSocket);
     let listener: TcpListener | null = null;
 
     function setStatus(status: ApiListenerStatus): void {
@@ -74,14 +74,14 @@ export function createApiListenerStore({
       setStatus('failed');
     }
 
-    async function unbind(): Promise<void> {
+    async function unbindSocket(): Promise<void> {
       const closingListener = listener;
       listener = null;
       await closingListener?.close();
       handler.closeConnections();
     }
 
-    async function bind(): Promise<ApiListenerStatus> {
+    async function bindSocket(): Promise<ApiListenerStatus> {
       const { apiEnabled, apiPort } = storage.getValues();
       const { lanAddress } = environment.getState();
       if (!apiEnabled) {
@@ -102,17 +102,19 @@ export function createApiListenerStore({
       return result.status;
     }
 
-    function rebind(): void {
-      enqueue(() => unbind().then(bind).then(setStatus, handleError));
+    function rebindSocket(): void {
+      enqueue(() =>
+        unbindSocket().then(bindSocket).then(setStatus, handleError),
+      );
     }
 
-    rebind();
+    rebindSocket();
     watchState(
       storage,
       ({ values }) => [values.apiEnabled, values.apiPort],
-      rebind,
+      rebindSocket,
     );
-    watchState(environment, state => state.lanAddress, rebind);
+    watchState(environment, state => state.lanAddress, rebindSocket);
   }
 
   return {
