@@ -2,10 +2,10 @@ import type { ReactNode, RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { CornerHotspot } from '../components/CornerHotspot';
-import { OfflineBanner } from '../components/OfflineBanner';
-import { PagePlaceholder } from '../components/PagePlaceholder';
-import { PageViewStack } from '../components/PageViewStack';
-import { WakeGuard } from '../components/WakeGuard';
+import { OfflineBanner } from '../components/panel/OfflineBanner';
+import { PagePlaceholder } from '../components/panel/PagePlaceholder';
+import { PageViewStack } from '../components/panel/PageViewStack';
+import { WakeGuard } from '../components/panel/WakeGuard';
 import { useStores } from '../hooks/useAppContext';
 import type { PageViewHandle } from '../types/page';
 

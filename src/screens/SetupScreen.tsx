@@ -7,7 +7,7 @@ import { CameraWakeRow } from '../components/CameraWakeRow';
 import { Card } from '../components/Card';
 import { HomeAppRow } from '../components/HomeAppRow';
 import { Icon } from '../components/Icon';
-import { SetupHero } from '../components/SetupHero';
+import { SetupHero } from '../components/setup/SetupHero';
 import { strings } from '../constants/strings';
 import { colors } from '../constants/theme';
 import { useAddressForm } from '../hooks/useAddressForm';

@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useServices, useStores } from '../hooks/useAppContext';
-import type { PageViewHandle } from '../types/page';
+import { useServices, useStores } from '../../hooks/useAppContext';
+import type { PageViewHandle } from '../../types/page';
 
 interface PageViewSlotProps {
   viewId: number;

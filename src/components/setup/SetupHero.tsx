@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { photos } from '../constants/photos';
-import { strings } from '../constants/strings';
-import { fonts } from '../constants/theme';
-import { useLayout } from '../hooks/useLayout';
-import { AppText } from './AppText';
-import { Brand } from './Brand';
-import { DimmedPhoto } from './DimmedPhoto';
+import { photos } from '../../constants/photos';
+import { strings } from '../../constants/strings';
+import { fonts } from '../../constants/theme';
+import { useLayout } from '../../hooks/useLayout';
+import { AppText } from '../AppText';
+import { Brand } from '../Brand';
+import { DimmedPhoto } from '../DimmedPhoto';
 
 interface SetupHeroProps {
   /** A full-height column beside the form, instead of a header above it. */

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { strings } from '../constants/strings';
-import { colors, fonts, sizes } from '../constants/theme';
-import { useLayout } from '../hooks/useLayout';
-import { useSecondsUntil } from '../hooks/useSecondsUntil';
-import { AppText } from './AppText';
-import { FloatingPill } from './FloatingPill';
-import { Icon } from './Icon';
-import { PressArea } from './PressArea';
+import { strings } from '../../constants/strings';
+import { colors, fonts, sizes } from '../../constants/theme';
+import { useLayout } from '../../hooks/useLayout';
+import { useSecondsUntil } from '../../hooks/useSecondsUntil';
+import { AppText } from '../AppText';
+import { FloatingPill } from '../FloatingPill';
+import { Icon } from '../Icon';
+import { PressArea } from '../PressArea';
 
 interface OfflineBannerProps {
   /** `performance.now()` of the next attempt, or null during an attempt. */

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { strings } from '../constants/strings';
-import { useStores } from '../hooks/useAppContext';
-import { useStoredValue } from '../hooks/useStoredValue';
-import { getHostname } from '../utils/pageUrl';
-import { FullScreenMessage } from './FullScreenMessage';
+import { strings } from '../../constants/strings';
+import { useStores } from '../../hooks/useAppContext';
+import { useStoredValue } from '../../hooks/useStoredValue';
+import { getHostname } from '../../utils/pageUrl';
+import { FullScreenMessage } from '../FullScreenMessage';
 
 /** What the Panel shows while it has no frame. */
 export function PagePlaceholder(): ReactNode {

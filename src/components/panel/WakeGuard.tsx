@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DOUBLE_TAP_MS } from '../constants/limits';
+import { DOUBLE_TAP_MS } from '../../constants/limits';
 
 interface WakeGuardProps {
   isAwake: boolean;

@@ -1,9 +1,9 @@
 import { useEffect, type ReactNode, type Ref } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { useStores } from '../hooks/useAppContext';
-import type { PageViewState } from '../stores/page/pageState';
-import type { PageViewHandle } from '../types/page';
+import { useStores } from '../../hooks/useAppContext';
+import type { PageViewState } from '../../stores/page/pageState';
+import type { PageViewHandle } from '../../types/page';
 import { PageViewSlot } from './PageViewSlot';
 
 interface PageViewStackProps {
