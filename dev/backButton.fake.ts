@@ -2,8 +2,8 @@ import type { BackButton } from '../src/types/services';
 import type { FakeProcess } from './process.fake';
 
 export interface FakeBackButton {
-  /** Presses that found no listener. Each would leave the app on Android. */
-  exitCount: number;
+  /** Presses that found no listener. MainActivity ignores them. */
+  unhandledPressCount: number;
   /** Calls only the newest listener, as React Native's BackHandler does. */
   press(): void;
   getSubscriptionCount(): number;
@@ -14,14 +14,14 @@ export function createFakeBackButton(): FakeBackButton {
   const listeners = new Set<() => void>();
 
   const fake: FakeBackButton = {
-    exitCount: 0,
+    unhandledPressCount: 0,
 
     press() {
       const newestListener = [...listeners].at(-1);
       if (newestListener) {
         newestListener();
       } else {
-        fake.exitCount += 1;
+        fake.unhandledPressCount += 1;
       }
     },
 

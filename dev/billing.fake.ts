@@ -16,9 +16,7 @@ export interface FakeBilling {
   isFailing: boolean;
   /** Delays every answer. During `buy`, the store covers the app that long. */
   delayMs: number;
-  statusCount: number;
   buyCount: number;
-  restoreCount: number;
   createService(appProcess: FakeProcess): Billing;
 }
 
@@ -34,7 +32,7 @@ export function createFakeBilling(
       : { isOwned: false };
   }
 
-  async function visitStore(
+  async function openStore(
     appProcess: FakeProcess,
     isKeyInstalled: boolean,
   ): Promise<BillingStatus> {
@@ -54,22 +52,16 @@ export function createFakeBilling(
     purchaseResult: 'owned',
     isFailing: false,
     delayMs: 0,
-    statusCount: 0,
     buyCount: 0,
-    restoreCount: 0,
 
     createService: appProcess => ({
-      getStatus: () =>
-        appProcess.run(() => {
-          fake.statusCount += 1;
-          return appProcess.run(readStatus, fake.delayMs);
-        }),
+      getStatus: () => appProcess.run(readStatus, fake.delayMs),
 
       buy: () =>
         appProcess.run(async () => {
           fake.buyCount += 1;
           const result = fake.purchaseResult;
-          const status = await visitStore(appProcess, result === 'owned');
+          const status = await openStore(appProcess, result === 'owned');
           if (result === 'error') {
             throw new Error('The purchase failed');
           }
@@ -77,12 +69,11 @@ export function createFakeBilling(
         }),
 
       restore: () =>
-        appProcess.run(() => {
-          fake.restoreCount += 1;
-          return fake.isOwned
+        appProcess.run(() =>
+          fake.isOwned
             ? appProcess.run(readStatus, fake.delayMs)
-            : visitStore(appProcess, fake.isRestorable);
-        }),
+            : openStore(appProcess, fake.isRestorable),
+        ),
     }),
   };
   return fake;

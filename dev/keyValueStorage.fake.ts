@@ -5,7 +5,6 @@ export interface FakeKeyValueStorage {
   entries: Record<string, string>;
   isReadFailing: boolean;
   isWriteFailing: boolean;
-  readDelayMs: number;
   writeDelayMs: number;
   /** Calls of `getMany`, failed ones included. */
   readCount: number;
@@ -41,7 +40,6 @@ export function createFakeKeyValueStorage(): FakeKeyValueStorage {
     entries: {},
     isReadFailing: false,
     isWriteFailing: false,
-    readDelayMs: 0,
     writeDelayMs: 0,
     readCount: 0,
     writeCount: 0,
@@ -64,7 +62,7 @@ export function createFakeKeyValueStorage(): FakeKeyValueStorage {
       return {
         getMany(keys) {
           fake.readCount += appProcess.isAlive() ? 1 : 0;
-          return appProcess.run(() => readEntries(keys), fake.readDelayMs);
+          return appProcess.run(() => readEntries(keys));
         },
         setMany(entries) {
           fake.writeCount += appProcess.isAlive() ? 1 : 0;

@@ -20,8 +20,6 @@ export interface FakePresenceCamera {
   setScene(scene: CameraScene): void;
   /** The number of open cameras. The app needs at most one. */
   getSessionCount(): number;
-  /** Opens the camera without React. The component calls it too. */
-  openSession(props: PresenceCameraProps): Unsubscribe;
   createComponent(appProcess: FakeProcess): ComponentType<PresenceCameraProps>;
 }
 
@@ -38,6 +36,24 @@ export function createFakePresenceCamera(
     );
   }
 
+  /** Returns the function that closes the session. */
+  function openSession({ onFrame, onError }: PresenceCameraProps): Unsubscribe {
+    const timer = setInterval(() => {
+      if (isFailing()) {
+        clearInterval(timer);
+        onError(new Error('The camera failed'));
+      } else if (fake.fault === 'none') {
+        onFrame(sampleLumaGrid(generateFrame(scene, frameIndex++)));
+      }
+    }, FRAME_INTERVAL_MS);
+    timers.add(timer);
+    fake.openCount += 1;
+    return () => {
+      clearInterval(timer);
+      timers.delete(timer);
+    };
+  }
+
   const fake: FakePresenceCamera = {
     fault: 'none',
     openCount: 0,
@@ -51,23 +67,6 @@ export function createFakePresenceCamera(
 
     getSessionCount: () => timers.size,
 
-    openSession({ onFrame, onError }) {
-      const timer = setInterval(() => {
-        if (isFailing()) {
-          clearInterval(timer);
-          onError(new Error('The camera failed'));
-        } else if (fake.fault === 'none') {
-          onFrame(sampleLumaGrid(generateFrame(scene, frameIndex++)));
-        }
-      }, FRAME_INTERVAL_MS);
-      timers.add(timer);
-      fake.openCount += 1;
-      return () => {
-        clearInterval(timer);
-        timers.delete(timer);
-      };
-    },
-
     createComponent(appProcess) {
       timers.forEach(timer => clearInterval(timer));
       timers.clear();
@@ -77,7 +76,7 @@ export function createFakePresenceCamera(
           if (!appProcess.isAlive()) {
             return undefined;
           }
-          return fake.openSession({
+          return openSession({
             onFrame: grid => latestProps.current.onFrame(grid),
             onError: error => latestProps.current.onError(error),
           });

@@ -14,10 +14,8 @@ export interface RunningPreview {
 const ADDRESS_PATTERN = /Sconce preview: (http:\S+)\/\n/;
 
 /** Runs the preview's server on a free port. Resolves once its bundle is built. */
-export async function startPreview(
-  options: { apiPort?: number } = {},
-): Promise<RunningPreview> {
-  const apiPort = options.apiPort ?? (await findFreePort());
+export async function startPreview(): Promise<RunningPreview> {
+  const apiPort = await findFreePort();
   const child = spawn(
     process.execPath,
     ['--import', 'tsx', 'dev/server/main.ts'],

@@ -15,7 +15,6 @@ export interface FakeSystemScreens {
   currentScreen: SystemScreen | null;
   /** The screen that opened most recently, even if it has closed since. */
   lastScreen: SystemScreen | null;
-  blockedCount: number;
   /** Covers and pauses the app. Returns false when a lock blocks the screen. */
   open(screen: SystemScreen): boolean;
   /** Returns to the app and resumes it. */
@@ -29,11 +28,9 @@ export function createFakeSystemScreens(
   const fake: FakeSystemScreens = {
     currentScreen: null,
     lastScreen: null,
-    blockedCount: 0,
 
     open(screen) {
       if (deviceLock.activeMode !== 'none') {
-        fake.blockedCount += 1;
         return false;
       }
       fake.currentScreen = screen;

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../../src/constants/limits';
 import { PREVIEW_HOST } from '../previewProtocol';
 import {
   createAction,
@@ -9,7 +10,6 @@ import {
 import type { BrowserDevice } from './createBrowserDevice';
 import type { PreviewControls } from './previewControls';
 
-const HOUR_MS = 60 * 60 * 1000;
 const SLOW_STORE_DELAY_MS = 4000;
 
 /** A reload is the preview's reboot. Without `scenario`, it keeps the state. */
@@ -26,7 +26,7 @@ export function createControls(browserDevice: BrowserDevice): PreviewControls {
   let hasLanAddress = true;
 
   /** On a tablet these settings change outside the app, which then resumes. */
-  function revisitApp(): void {
+  function pauseAndResumeApp(): void {
     if (device.lifecycle.isForeground()) {
       device.lifecycle.pause();
       device.lifecycle.resume();
@@ -35,7 +35,7 @@ export function createControls(browserDevice: BrowserDevice): PreviewControls {
 
   function setClockOffset(offsetMs: number): void {
     clock.offsetMs = offsetMs;
-    revisitApp();
+    pauseAndResumeApp();
   }
 
   return {
@@ -78,13 +78,13 @@ export function createControls(browserDevice: BrowserDevice): PreviewControls {
       'Front camera',
       camera,
       'hasFrontCamera',
-      revisitApp,
+      pauseAndResumeApp,
     ),
     hasCameraPermission: createFieldToggle(
       'Permission granted',
       camera,
       'hasPermission',
-      revisitApp,
+      pauseAndResumeApp,
     ),
     permissionAnswer: createFieldChoice(
       'Permission dialog',
@@ -99,7 +99,12 @@ export function createControls(browserDevice: BrowserDevice): PreviewControls {
       'purchaseResult',
       { owned: 'Owned', cancel: 'Cancel', error: 'Error' },
     ),
-    isOwned: createFieldToggle('Pro owned', billing, 'isOwned', revisitApp),
+    isOwned: createFieldToggle(
+      'Pro owned',
+      billing,
+      'isOwned',
+      pauseAndResumeApp,
+    ),
     isRestorable: createFieldToggle(
       'Bought on another tablet',
       billing,
@@ -122,7 +127,7 @@ export function createControls(browserDevice: BrowserDevice): PreviewControls {
       'Device owner',
       deviceLock,
       'isDeviceOwner',
-      revisitApp,
+      pauseAndResumeApp,
     ),
     pinningAnswer: createFieldChoice(
       'Pinning dialog',
@@ -170,13 +175,13 @@ export function createControls(browserDevice: BrowserDevice): PreviewControls {
       '24-hour time',
       device.deviceInfo,
       'is24Hour',
-      revisitApp,
+      pauseAndResumeApp,
     ),
     isHomeApp: createFieldToggle(
       'Sconce is the home app',
       device.launcher,
       'isHomeApp',
-      revisitApp,
+      pauseAndResumeApp,
     ),
     advanceHour: createAction('+1 hour', () =>
       setClockOffset(clock.offsetMs + HOUR_MS),

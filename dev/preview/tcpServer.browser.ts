@@ -27,7 +27,7 @@ export function createBrowserTcpServer(): BrowserTcpServer {
   // Opened at once: the relay counts it as an open preview.
   let webSocket = openWebSocket();
 
-  function send(message: TabMessage): void {
+  function sendMessage(message: TabMessage): void {
     const text = JSON.stringify(message);
     if (webSocket.readyState === WebSocket.OPEN) {
       webSocket.send(text);
@@ -41,13 +41,17 @@ export function createBrowserTcpServer(): BrowserTcpServer {
     remoteAddress: string,
   ): TcpConnection {
     function sendBytes(type: 'write' | 'end', data: Uint8Array): void {
-      send({ type, connectionId, bytes: Buffer.from(data).toString('base64') });
+      sendMessage({
+        type,
+        connectionId,
+        bytes: Buffer.from(data).toString('base64'),
+      });
     }
     return {
       remoteAddress,
       write: data => sendBytes('write', data),
       end: data => sendBytes('end', data),
-      destroy: () => send({ type: 'destroy', connectionId }),
+      destroy: () => sendMessage({ type: 'destroy', connectionId }),
     };
   }
 
@@ -75,7 +79,7 @@ export function createBrowserTcpServer(): BrowserTcpServer {
 
   function stopListening(): void {
     activeOptions = null;
-    send({ type: 'unlisten' });
+    sendMessage({ type: 'unlisten' });
   }
 
   function failListener(reason: string): void {
@@ -106,7 +110,7 @@ export function createBrowserTcpServer(): BrowserTcpServer {
       }
       const status = await new Promise<TcpListenResult['status']>(resolve => {
         resolveStatus = resolve;
-        send({ type: 'listen', port: options.port });
+        sendMessage({ type: 'listen', port: options.port });
       });
       if (status !== 'listening') {
         return { status };

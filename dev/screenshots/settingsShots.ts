@@ -6,7 +6,6 @@ import {
   pressButton,
   requestSettings,
   saveAddressOffline,
-  showSection,
 } from './steps';
 
 async function typeAddress(page: Page, address: string): Promise<void> {
@@ -73,8 +72,7 @@ export const SETTINGS_SHOTS: Shot[] = [
     name: 'settings-wake-on',
     scenario: 'owned',
     async prepare(page) {
-      await requestSettings(page);
-      await showSection(page, 'Wake');
+      await openSection(page, 'Wake');
       await page.getByRole('switch', { name: 'Wake with the camera' }).click();
     },
   },

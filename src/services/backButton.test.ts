@@ -18,13 +18,13 @@ test('Back calls the listener', () => {
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
-test('Back does not leave the app while a listener is subscribed', () => {
+test('Back does not reach the activity while a listener is subscribed', () => {
   DeviceEventEmitter.emit('hardwareBackPress');
 
   expect(exitApp).not.toHaveBeenCalled();
 });
 
-test('Back leaves the app after unsubscribing', () => {
+test('Back reaches the activity after unsubscribing', () => {
   unsubscribe();
 
   DeviceEventEmitter.emit('hardwareBackPress');

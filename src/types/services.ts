@@ -50,7 +50,7 @@ export interface SoftKeyboard {
 }
 
 export interface BackButton {
-  /** While a listener is subscribed, Back never leaves the app. */
+  /** While a listener is subscribed, no other handler receives Back. */
   subscribe(listener: () => void): Unsubscribe;
 }
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { PAGE_VIEW_TEST_ID } from '../../dev/pageViewComponent.fake';
 import type { SiteResponse } from '../../dev/pageView.fake';
+import { PAGE_VIEW_TEST_ID } from '../../dev/pageViewComponent.fake';
 import { TEST_PAGE_URL, type LaunchOptions } from '../prepareDevice';
 import { advanceTime, renderApp, runInAct } from '../renderApp';
 import { getMountedUrls, isSettingsOpen } from '../screenQueries';
@@ -170,11 +170,11 @@ describe('Back', () => {
     ['Setup', () => renderApp()],
     ['the page', () => renderPanel()],
     ['an unreachable page', () => renderPanel('refused')],
-  ])('does not leave the app from %s', async (_, renderState) => {
+  ])('is handled on %s', async (_, renderState) => {
     const { device } = await renderState();
 
     await runInAct(device.backButton.press);
 
-    expect(device.backButton.exitCount).toBe(0);
+    expect(device.backButton.unhandledPressCount).toBe(0);
   });
 });
