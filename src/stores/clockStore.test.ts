@@ -1,5 +1,5 @@
-import { pauseActivity } from '../../test/deviceEvents';
 import { advanceTime, startStores } from '../../test/startStores';
+import { pauseActivity } from '../../test/stores/pauseActivity';
 
 const now = new Date('2026-03-10T12:00:20');
 

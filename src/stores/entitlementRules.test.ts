@@ -1,16 +1,12 @@
 import { seedPin } from '../../dev/scenarios';
 import { TEST_START_TIME } from '../../test/prepareDevice';
 import { advanceTime, startStores } from '../../test/startStores';
+import { getEntitlementState } from '../../test/stores/storeQueries';
 import { HOUR_MS, MINUTE_MS } from '../constants/limits';
 import { hasPin } from '../utils/entitlement';
-import type { Stores } from './createStores';
 
 const DAY_MS = 24 * HOUR_MS;
 const OWNED = { isOwned: true, purchaseToken: 'token' } as const;
-
-function getEntitlementState({ storage }: Stores) {
-  return storage.getValues().entitlementState;
-}
 
 describe('starting a trial', () => {
   test.each([

@@ -1,7 +1,7 @@
 import { TEST_PIN } from '../../dev/credentials';
 import { muteConsole } from '../../test/muteConsole';
 import { advanceTime, startStores } from '../../test/startStores';
-import { submitDigits } from '../../test/submitDigits';
+import { submitDigits } from '../../test/stores/submitDigits';
 import type { LockMode } from '../types/model';
 
 function startWithPin(lockMode: LockMode) {

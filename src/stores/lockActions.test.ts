@@ -2,7 +2,7 @@ import { TEST_PIN } from '../../dev/credentials';
 import { seedPin } from '../../dev/scenarios';
 import { muteConsole } from '../../test/muteConsole';
 import { advanceTime, startStores } from '../../test/startStores';
-import { submitDigits } from '../../test/submitDigits';
+import { submitDigits } from '../../test/stores/submitDigits';
 import { MINUTE_MS, TRIAL_DURATION_MS } from '../constants/limits';
 import type { LockMode } from '../types/model';
 

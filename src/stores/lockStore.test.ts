@@ -1,6 +1,6 @@
-import { pauseActivity } from '../../test/deviceEvents';
 import { muteConsole } from '../../test/muteConsole';
 import { advanceTime, startStores } from '../../test/startStores';
+import { pauseActivity } from '../../test/stores/pauseActivity';
 import type { LockMode } from '../types/model';
 
 const LOCK_MODES = ['pinning', 'deviceOwner'] as const;

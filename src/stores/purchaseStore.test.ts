@@ -2,12 +2,8 @@ import { FAKE_PURCHASE_TOKEN } from '../../dev/billing.fake';
 import { muteConsole } from '../../test/muteConsole';
 import { TEST_START_TIME } from '../../test/prepareDevice';
 import { advanceTime, startStores } from '../../test/startStores';
+import { getEntitlementState } from '../../test/stores/storeQueries';
 import { HOUR_MS, MINUTE_MS } from '../constants/limits';
-import type { Stores } from './createStores';
-
-function getEntitlementState({ storage }: Stores) {
-  return storage.getValues().entitlementState;
-}
 
 muteConsole('warn');
 

@@ -1,6 +1,6 @@
 import { seedPin } from '../../dev/scenarios';
-import { pauseActivity } from '../../test/deviceEvents';
 import { advanceTime, startStores } from '../../test/startStores';
+import { pauseActivity } from '../../test/stores/pauseActivity';
 import { MINUTE_MS } from '../constants/limits';
 
 describe('without a saved page, the app starts', () => {

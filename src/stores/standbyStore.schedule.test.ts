@@ -1,5 +1,6 @@
-import { pauseActivity } from '../../test/deviceEvents';
 import { advanceTime, startStores } from '../../test/startStores';
+import { pauseActivity } from '../../test/stores/pauseActivity';
+import { isAsleep } from '../../test/stores/storeQueries';
 import { HOUR_MS, MINUTE_MS } from '../constants/limits';
 import type { Settings } from '../types/model';
 import type { Stores } from './createStores';
@@ -11,10 +12,6 @@ function startAt(time: string, values: Partial<Settings> = {}) {
     now: new Date(time),
     values: { scheduleEnabled: true, ...values },
   });
-}
-
-function isAsleep({ standby }: Stores): boolean {
-  return standby.getState().isAsleep;
 }
 
 /** Returns a list that receives each sleep and wake, with its local time. */

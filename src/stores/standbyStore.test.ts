@@ -1,6 +1,7 @@
-import { pauseActivity } from '../../test/deviceEvents';
 import type { ScenarioName } from '../../dev/scenarios';
 import { advanceTime, startStores } from '../../test/startStores';
+import { pauseActivity } from '../../test/stores/pauseActivity';
+import { isAsleep } from '../../test/stores/storeQueries';
 import { HOUR_MS, MINUTE_MS } from '../constants/limits';
 import type { Stores } from './createStores';
 
@@ -12,10 +13,6 @@ const TIMEOUT_BOUNDARY = [
 
 function startWithTimeout(scenario: ScenarioName = 'free') {
   return startStores({ scenario, values: { standbyMinutes: 2 } });
-}
-
-function isAsleep({ standby }: Stores): boolean {
-  return standby.getState().isAsleep;
 }
 
 test('standbyMinutes 0 never starts standby', async () => {

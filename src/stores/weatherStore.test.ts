@@ -1,6 +1,6 @@
-import { pauseActivity } from '../../test/deviceEvents';
 import { TEST_START_TIME } from '../../test/prepareDevice';
 import { advanceTime, startStores } from '../../test/startStores';
+import { pauseActivity } from '../../test/stores/pauseActivity';
 import { HOUR_MS, MINUTE_MS } from '../constants/limits';
 import type { Stores } from './createStores';
 

@@ -1,18 +1,19 @@
 import { screen } from '@testing-library/react-native';
-import type { CameraScene } from '../../dev/cameraFrames';
 import type { FakeCamera } from '../../dev/camera.fake';
+import type { CameraScene } from '../../dev/cameraFrames';
 import type { FakeDevice } from '../../dev/createFakeDevice';
 import { MINUTE_MS } from '../../src/constants/limits';
 import type { StoredValues } from '../../src/types/model';
 import { muteConsole } from '../muteConsole';
 import { advanceTime, renderApp } from '../renderApp';
-import { isStandbyShown } from '../screenQueries';
+import { isStandbyShown } from './support/screenQueries';
 import {
+  enterStandby,
   openSettings,
   pressButton,
   pressSwitch,
   sendHubCommand,
-} from '../userActions';
+} from './support/userActions';
 
 const CAMERA_SWITCH = 'Wake with the camera';
 
@@ -28,12 +29,6 @@ async function renderWithCameraWake(
     },
   });
   return device;
-}
-
-/** Starts standby, and lets the camera open and see the room for 5 s. */
-async function enterStandby(device: FakeDevice): Promise<void> {
-  await sendHubCommand(device, '/api/sleep');
-  await advanceTime(10_000);
 }
 
 async function showScene(

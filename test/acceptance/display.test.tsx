@@ -7,7 +7,7 @@ import {
   runInAct,
   type RenderOptions,
 } from '../renderApp';
-import { isStandbyShown } from '../screenQueries';
+import { isStandbyShown, queryPhoto } from './support/screenQueries';
 import {
   dragBrightness,
   openSettings,
@@ -16,7 +16,7 @@ import {
   pressSwitch,
   releaseBrightness,
   sendHubCommand,
-} from '../userActions';
+} from './support/userActions';
 
 async function renderDisplaySettings(options: RenderOptions = {}) {
   const rendered = await renderApp({ scenario: 'owned', ...options });
@@ -126,9 +126,7 @@ test('with Landscape photo off, the clock has no photo', async () => {
   await sendHubCommand(device, '/api/sleep');
 
   expect(isStandbyShown()).toBe(true);
-  expect(
-    screen.queryByTestId('photo', { includeHiddenElements: true }),
-  ).toBeNull();
+  expect(queryPhoto()).toBeNull();
 });
 
 test('with °F, the clock shows 18 °C as 64°', async () => {

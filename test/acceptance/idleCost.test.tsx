@@ -1,4 +1,3 @@
-import type { FakeDevice } from '../../dev/createFakeDevice';
 import { HOUR_MS, MINUTE_MS } from '../../src/constants/limits';
 import { TEST_PAGE_URL } from '../prepareDevice';
 import {
@@ -7,14 +6,15 @@ import {
   runInAct,
   type RenderOptions,
 } from '../renderApp';
-import { getMountedUrls } from '../screenQueries';
+import { getMountedUrls } from './support/screenQueries';
 import {
   dragBrightness,
+  enterStandby,
   openSettings,
   releaseBrightness,
   sendHubCommand,
   touchPage,
-} from '../userActions';
+} from './support/userActions';
 
 const NO_COST = { commitCount: 0, writeCount: 0 };
 
@@ -38,12 +38,6 @@ async function renderProfiled(options: RenderOptions = {}) {
   }
 
   return { device, measureCost };
-}
-
-/** Also waits for the fade-in and for the camera to open. */
-async function enterStandby(device: FakeDevice): Promise<void> {
-  await sendHubCommand(device, '/api/sleep');
-  await advanceTime(10_000);
 }
 
 describe('the Panel neither commits nor writes', () => {

@@ -3,19 +3,19 @@ import { TEST_PIN } from '../../dev/credentials';
 import { seedPin, type ScenarioName } from '../../dev/scenarios';
 import type { LockMode } from '../../src/types/model';
 import { muteConsole } from '../muteConsole';
-import {
-  enterDigits,
-  openSection,
-  openSettingsWithPin,
-  pressSheetButton,
-} from '../pinActions';
 import { advanceTime, renderApp, runInAct } from '../renderApp';
 import {
+  enterDigits,
+  openSettingsWithPin,
+  pressSheetButton,
+} from './support/sheetActions';
+import {
+  openSection,
   openSettings,
   pressButton,
   pressElement,
   pressSwitch,
-} from '../userActions';
+} from './support/userActions';
 
 const COMMAND =
   'adb shell dpm set-device-owner app.sconce.panel/.PanelAdminReceiver';

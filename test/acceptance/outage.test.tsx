@@ -3,8 +3,12 @@ import { PAGE_VIEW_TEST_ID } from '../../dev/pageViewComponent.fake';
 import type { PageFailureCause } from '../../src/types/page';
 import { TEST_PAGE_URL } from '../prepareDevice';
 import { advanceTime, renderApp, runInAct } from '../renderApp';
-import { getMountedUrls } from '../screenQueries';
-import { openSettings, pressButton, sendHubCommand } from '../userActions';
+import { getMountedUrls } from './support/screenQueries';
+import {
+  openSettings,
+  pressButton,
+  sendHubCommand,
+} from './support/userActions';
 
 function renderUnreachable(cause: PageFailureCause = 'refused') {
   return renderApp({

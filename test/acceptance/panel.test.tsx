@@ -3,8 +3,12 @@ import type { SiteResponse } from '../../dev/pageView.fake';
 import { PAGE_VIEW_TEST_ID } from '../../dev/pageViewComponent.fake';
 import { TEST_PAGE_URL, type LaunchOptions } from '../prepareDevice';
 import { advanceTime, renderApp, runInAct } from '../renderApp';
-import { getMountedUrls, isSettingsOpen } from '../screenQueries';
-import { holdCorner, openSettings, sendHubCommand } from '../userActions';
+import { getMountedUrls, isSettingsOpen } from './support/screenQueries';
+import {
+  holdCorner,
+  openSettings,
+  sendHubCommand,
+} from './support/userActions';
 
 function renderPanel(
   siteResponse: SiteResponse = 200,

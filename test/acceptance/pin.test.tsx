@@ -1,18 +1,18 @@
 import { screen } from '@testing-library/react-native';
 import { TEST_PIN, TEST_RECOVERY_CODE } from '../../dev/credentials';
 import { muteConsole } from '../muteConsole';
+import type { LaunchOptions } from '../prepareDevice';
+import { advanceTime, renderApp, runInAct } from '../renderApp';
+import { getTab, querySettings } from './support/screenQueries';
 import {
   enterDigits,
   openSettingsWithPin,
   pressKey,
   pressSheetButton,
-  querySettings,
   typeDigits,
   waitForSheetTransition,
-} from '../pinActions';
-import type { LaunchOptions } from '../prepareDevice';
-import { advanceTime, renderApp, runInAct } from '../renderApp';
-import { holdCorner } from '../userActions';
+} from './support/sheetActions';
+import { holdCorner } from './support/userActions';
 
 const WRONG_PIN = '0000';
 
@@ -147,7 +147,7 @@ describe('"Forgot PIN?"', () => {
     await enterDigits(TEST_RECOVERY_CODE);
 
     expect(querySettings()).toBeOnTheScreen();
-    expect(screen.getByRole('tab', { name: 'PIN' })).toHaveTextContent(/Off/);
+    expect(getTab('PIN')).toHaveTextContent(/Off/);
   });
 
   test('shows an error for another code', async () => {

@@ -2,16 +2,20 @@ import { screen } from '@testing-library/react-native';
 import { TEST_PIN } from '../../dev/credentials';
 import { seedPin } from '../../dev/scenarios';
 import { muteConsole } from '../muteConsole';
+import { renderApp } from '../renderApp';
+import { querySettings } from './support/screenQueries';
 import {
   enterDigits,
-  openSection,
   openSettingsWithPin,
   pressKey,
   pressSheetButton,
-  querySettings,
-} from '../pinActions';
-import { renderApp } from '../renderApp';
-import { holdCorner, openSettings, pressButton } from '../userActions';
+} from './support/sheetActions';
+import {
+  holdCorner,
+  openSection,
+  openSettings,
+  pressButton,
+} from './support/userActions';
 
 const NEW_PIN = '567890';
 const RECOVERY_CODE_PATTERN = /^\d{4} \d{4} \d{4}$/;

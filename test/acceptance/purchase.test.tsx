@@ -3,16 +3,13 @@ import { HOUR_MS } from '../../src/constants/limits';
 import { muteConsole } from '../muteConsole';
 import { TEST_PAGE_URL, type LaunchOptions } from '../prepareDevice';
 import { renderApp } from '../renderApp';
-import { openSettings, pressButton } from '../userActions';
+import { getTab } from './support/screenQueries';
+import { openSettings, pressButton } from './support/userActions';
 
 async function renderProSection(options: LaunchOptions = { scenario: 'free' }) {
   const app = await renderApp(options);
   await openSettings('Sconce Pro');
   return app;
-}
-
-function getProTab() {
-  return screen.getByRole('tab', { name: 'Sconce Pro' });
 }
 
 muteConsole('warn');
@@ -23,7 +20,7 @@ describe('Buy', () => {
 
     await pressButton('Buy');
 
-    expect(getProTab()).toHaveTextContent(/Owned/);
+    expect(getTab('Sconce Pro')).toHaveTextContent(/Owned/);
   });
 
   test.each([
@@ -36,7 +33,7 @@ describe('Buy', () => {
 
     await pressButton('Buy');
 
-    expect(getProTab()).toHaveTextContent(status);
+    expect(getTab('Sconce Pro')).toHaveTextContent(status);
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
@@ -57,7 +54,7 @@ describe('Buy', () => {
 
     await pressButton('Buy');
 
-    expect(getProTab()).toHaveTextContent(/Owned/);
+    expect(getTab('Sconce Pro')).toHaveTextContent(/Owned/);
   });
 
   test('is disabled while the store is open', async () => {
@@ -78,7 +75,7 @@ describe('Buy', () => {
 
     await pressButton('Buy');
 
-    expect(getProTab()).toHaveTextContent(/Owned/);
+    expect(getTab('Sconce Pro')).toHaveTextContent(/Owned/);
     expect(device.deviceLock.activeMode).toBe('pinning');
   });
 
@@ -96,7 +93,7 @@ describe('Restore purchase', () => {
 
     await pressButton('Restore purchase');
 
-    expect(getProTab()).toHaveTextContent(/Owned/);
+    expect(getTab('Sconce Pro')).toHaveTextContent(/Owned/);
   });
 
   test('says when the account has no purchase', async () => {

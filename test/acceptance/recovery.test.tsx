@@ -3,8 +3,8 @@ import { PAGE_VIEW_TEST_ID } from '../../dev/pageViewComponent.fake';
 import { muteConsole } from '../muteConsole';
 import { TEST_PAGE_URL } from '../prepareDevice';
 import { advanceTime, renderApp } from '../renderApp';
-import { getMountedUrls, isStandbyShown } from '../screenQueries';
-import { sendHubCommand } from '../userActions';
+import { getMountedUrls, isStandbyShown } from './support/screenQueries';
+import { sendHubCommand } from './support/userActions';
 
 // React logs each error that a boundary catches.
 muteConsole('warn', 'error');

@@ -1,18 +1,16 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { TRIAL_DURATION_MS } from '../../src/constants/limits';
+import { TEST_START_TIME } from '../prepareDevice';
+import { runInAct } from '../renderApp';
 import {
   closeSockets,
   renderAppWithApi,
   type AppWithApi,
-} from '../api/renderAppWithApi';
-import { TEST_START_TIME } from '../prepareDevice';
-import { runInAct } from '../renderApp';
+} from './support/renderAppWithApi';
+import { queryIcon, queryPhoto } from './support/screenQueries';
+import { openSection, pressButton } from './support/userActions';
 
 afterEach(closeSockets);
-
-function pressText(text: string) {
-  return runInAct(() => fireEvent.press(screen.getByText(text)));
-}
 
 async function expectPanelState(app: AppWithApi, panelState: string) {
   expect((await app.sendRequest('GET', '/api/status')).body).toMatchObject({
@@ -37,8 +35,8 @@ describe('POST /api/reload', () => {
       scenario: 'free',
     });
     await runInAct(stores.screen.openSettings);
-    await pressText('Sconce Pro');
-    await pressText('Start 24-hour trial');
+    await openSection('Sconce Pro');
+    await pressButton('Start 24-hour trial');
 
     const { status } = await sendRequest('POST', '/api/reload');
 
@@ -106,9 +104,8 @@ test('posted weather shows on the standby clock', async () => {
   await sendRequest('POST', '/api/weather', { tempC: 18, condition: 'rain' });
 
   expect(screen.getByText('18°')).toBeOnTheScreen();
-  const options = { includeHiddenElements: true };
-  expect(screen.getByTestId('icon-weather-rainy', options)).toBeOnTheScreen();
-  expect(screen.getByTestId('photo', options)).toBeOnTheScreen();
+  expect(queryIcon('weather-rainy')).toBeOnTheScreen();
+  expect(queryPhoto()).toBeOnTheScreen();
 });
 
 test('POST /api/wake leaves standby without a reload', async () => {
@@ -163,9 +160,7 @@ describe('with camera wake on', () => {
   test('and allowed: false, a tap wakes the panel', async () => {
     const app = await renderStandby(false);
 
-    await runInAct(() =>
-      fireEvent.press(screen.getByRole('button', { name: 'Wake the panel' })),
-    );
+    await pressButton('Wake the panel');
 
     await expectPanelState(app, 'showing');
   });

@@ -1,17 +1,10 @@
-import {
-  closeSockets,
-  renderAppWithApi,
-  type AppWithApi,
-} from '../api/renderAppWithApi';
 import { TEST_PAGE_URL } from '../prepareDevice';
+import { closeSockets, renderAppWithApi } from './support/renderAppWithApi';
+import { getMountedUrls } from './support/screenQueries';
 
 const DOOR_URL = 'http://door.test/live';
 
 afterEach(closeSockets);
-
-function getMountedUrls({ device }: AppWithApi): string[] {
-  return device.pageViews.getMountedViews().map(view => view.url);
-}
 
 test('POST /api/url changes the page, also after a restart', async () => {
   const app = await renderAppWithApi();
@@ -19,7 +12,7 @@ test('POST /api/url changes the page, also after a restart', async () => {
 
   await app.restart();
 
-  expect(getMountedUrls(app)).toEqual([DOOR_URL]);
+  expect(getMountedUrls(app.device)).toEqual([DOOR_URL]);
 });
 
 describe('a temporary page', () => {
@@ -45,7 +38,7 @@ describe('a temporary page', () => {
 
     await app.advanceTime(elapsedMs);
 
-    expect(getMountedUrls(app)).toEqual([url]);
+    expect(getMountedUrls(app.device)).toEqual([url]);
   });
 
   test('does not survive a restart', async () => {
@@ -54,7 +47,7 @@ describe('a temporary page', () => {
 
     await app.restart();
 
-    expect(getMountedUrls(app)).toEqual([TEST_PAGE_URL]);
+    expect(getMountedUrls(app.device)).toEqual([TEST_PAGE_URL]);
   });
 });
 
@@ -67,7 +60,7 @@ describe('POST /api/settings', () => {
       brightness: 20,
     });
 
-    expect(getMountedUrls(app)).toEqual([DOOR_URL]);
+    expect(getMountedUrls(app.device)).toEqual([DOOR_URL]);
     expect(app.device.display.brightness).toBe(20);
   });
 
@@ -76,7 +69,7 @@ describe('POST /api/settings', () => {
 
     await app.sendRequest('POST', '/api/settings', { pageUrl: null });
 
-    expect(getMountedUrls(app)).toEqual([]);
+    expect(getMountedUrls(app.device)).toEqual([]);
   });
 
   test("with the tablet's own output does not reload the page", async () => {

@@ -2,13 +2,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { DEFAULT_LAN_ADDRESS } from '../../dev/network.fake';
 import type { LaunchOptions } from '../prepareDevice';
 import { advanceTime, renderApp, runInAct } from '../renderApp';
+import { getTab } from './support/screenQueries';
 import {
   enterText,
   openSettings,
   pressButton,
   pressSwitch,
   sendHubCommand,
-} from '../userActions';
+} from './support/userActions';
 
 const INVALID_PORT_MESSAGE = 'Enter a port from 1024 to 65535';
 
@@ -34,9 +35,7 @@ describe('the switch', () => {
     await pressSwitch('Remote API');
 
     expect(getBoundPorts()).toEqual([]);
-    expect(screen.getByRole('tab', { name: 'Remote API' })).toHaveTextContent(
-      /Off/,
-    );
+    expect(getTab('Remote API')).toHaveTextContent(/Off/);
   });
 
   test('starts the server and shows Listening', async () => {

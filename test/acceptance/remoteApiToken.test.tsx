@@ -4,15 +4,14 @@ import { TEST_API_TOKEN, TEST_PIN } from '../../dev/credentials';
 import { DEFAULT_LAN_ADDRESS } from '../../dev/network.fake';
 import { seedPin } from '../../dev/scenarios';
 import { muteConsole } from '../muteConsole';
-import {
-  enterDigits,
-  openSection,
-  openSettingsWithPin,
-  pressSheetButton,
-} from '../pinActions';
 import type { LaunchOptions } from '../prepareDevice';
 import { renderApp, runInAct } from '../renderApp';
-import { openSettings, pressButton } from '../userActions';
+import {
+  enterDigits,
+  openSettingsWithPin,
+  pressSheetButton,
+} from './support/sheetActions';
+import { openSection, openSettings, pressButton } from './support/userActions';
 
 const NEW_TOKEN_PATTERN = /^[A-Za-z0-9]{32}$/;
 

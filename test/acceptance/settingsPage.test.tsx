@@ -2,13 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { muteConsole } from '../muteConsole';
 import { TEST_PAGE_URL } from '../prepareDevice';
 import { renderApp, type RenderOptions } from '../renderApp';
-import { getMountedUrls, isSettingsOpen } from '../screenQueries';
+import { getMountedUrls, isSettingsOpen } from './support/screenQueries';
 import {
   enterText,
   openSettings,
   pressButton,
   saveAddress,
-} from '../userActions';
+} from './support/userActions';
 
 const NEW_URL = 'https://calendar.test/';
 

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { muteConsole } from '../muteConsole';
 import { renderApp, runInAct } from '../renderApp';
-import { getMountedUrls } from '../screenQueries';
+import { getMountedUrls } from './support/screenQueries';
 import {
   enterText,
   pressButton,
   pressSwitch,
   saveAddress,
-} from '../userActions';
+} from './support/userActions';
 
 const WELCOME_TEXT = 'Welcome to Sconce';
 const SCHEME_HINT = 'Start with http:// or https://';

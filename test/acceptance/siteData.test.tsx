@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { muteConsole } from '../muteConsole';
 import { TEST_PAGE_URL } from '../prepareDevice';
 import { advanceTime, renderApp } from '../renderApp';
-import { getMountedUrls } from '../screenQueries';
-import { openSettings, pressButton } from '../userActions';
+import { getMountedUrls } from './support/screenQueries';
+import { openSettings, pressButton } from './support/userActions';
 
 async function openConfirmation() {
   const { device } = await renderApp({ scenario: 'free' });

@@ -8,13 +8,17 @@ import {
   runInAct,
   type RenderOptions,
 } from '../renderApp';
-import { isSettingsOpen, isStandbyShown, queryIcon } from '../screenQueries';
+import {
+  isSettingsOpen,
+  isStandbyShown,
+  queryIcon,
+} from './support/screenQueries';
 import {
   holdCorner,
   pressButton,
   sendHubCommand,
   touchPage,
-} from '../userActions';
+} from './support/userActions';
 
 async function renderStandby(options: RenderOptions = {}) {
   const { device } = await renderApp({ scenario: 'owned', ...options });

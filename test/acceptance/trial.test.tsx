@@ -1,15 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { MINUTE_MS, TRIAL_DURATION_MS } from '../../src/constants/limits';
 import { muteConsole } from '../muteConsole';
-import { openSection } from '../pinActions';
 import { advanceTime, renderApp } from '../renderApp';
-import { openSettings, pressButton } from '../userActions';
+import { getTab } from './support/screenQueries';
+import { openSection, openSettings, pressButton } from './support/userActions';
 
 const START_TRIAL = 'Start 24-hour trial';
-
-function getTab(name: string) {
-  return screen.getByRole('tab', { name });
-}
 
 function expectTrialEnded() {
   expect(getTab('Sconce Pro')).toHaveTextContent(/Trial ended/);

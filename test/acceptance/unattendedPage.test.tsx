@@ -8,7 +8,7 @@ import {
   pressButton,
   pressSwitch,
   touchPage,
-} from '../userActions';
+} from './support/userActions';
 
 const BLOCKED_TEXT = 'This panel stays on one site';
 

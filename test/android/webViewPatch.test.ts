@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
+import { PROJECT_DIRECTORY } from './projectFiles';
 import path from 'node:path';
 
-const PROJECT_DIRECTORY = path.join(__dirname, '../..');
 const LIBRARY_DIRECTORY = path.join(
   PROJECT_DIRECTORY,
   'node_modules/react-native-webview',

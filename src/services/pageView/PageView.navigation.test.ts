@@ -1,37 +1,23 @@
 import {
-  advanceTime,
-  emitEvents,
   nativeEvents,
   OTHER_URL,
   PAGE_URL,
+  REFUSED,
+  reportedEvents,
+  UNTRUSTED,
+} from '../../../test/pageView/events';
+import {
+  advanceTime,
+  emitEvents,
   renderLoadedPageView,
   replayEvents,
-} from '../../../test/renderPageView';
+} from '../../../test/pageView/renderPageView';
 
-// Metro bundles the library's src/, while Jest would resolve its prebuilt lib/.
-jest.mock('react-native-webview', () =>
-  jest.requireActual('react-native-webview/src'),
-);
-jest.mock('react-native-webview/src/RNCWebViewNativeComponent', () => ({
-  __esModule: true,
-  default: 'RNCWebView',
-  Commands: { injectJavaScript: jest.fn() },
-}));
-jest.mock('react-native-webview/src/NativeRNCWebViewModule', () => ({
-  shouldStartLoadWithLockIdentifier: jest.fn(),
-}));
 jest.useFakeTimers();
 
 const { commit, error, finish, httpError, progress, subresourceError } =
   nativeEvents;
-const committed = (url = PAGE_URL) => ({ type: 'committed', url });
-const loaded = (httpErrorStatus: number | null = null) => ({
-  type: 'loaded',
-  httpErrorStatus,
-});
-const failed = (cause: string) => ({ type: 'failed', cause });
-const REFUSED = 'net::ERR_CONNECTION_REFUSED';
-const UNTRUSTED = 'SSL error: The certificate authority is not trusted';
+const { committed, failed, loaded } = reportedEvents;
 
 test('a link is committed and loaded', () => {
   const { events } = renderLoadedPageView();

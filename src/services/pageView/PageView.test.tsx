@@ -1,32 +1,22 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import {
-  advanceTime,
-  emitEvents,
-  getNativeView,
   nativeEvents,
   OTHER_URL,
   PAGE_URL,
+} from '../../../test/pageView/events';
+import {
+  advanceTime,
+  emitEvents,
+  getNativeView,
   renderPageView,
   replayEvents,
-} from '../../../test/renderPageView';
+} from '../../../test/pageView/renderPageView';
 import { createEmptyResponseScript } from './createEmptyResponseScript';
 import { createTapScript } from './createTapScript';
 import { PageView } from './PageView';
 import { TYPED_MESSAGE, TYPING_SCRIPT } from './typingScript';
 
-// Metro bundles the library's src/, while Jest would resolve its prebuilt lib/.
-jest.mock('react-native-webview', () =>
-  jest.requireActual('react-native-webview/src'),
-);
-jest.mock('react-native-webview/src/RNCWebViewNativeComponent', () => ({
-  __esModule: true,
-  default: 'RNCWebView',
-  Commands: { goBack: jest.fn(), injectJavaScript: jest.fn() },
-}));
-jest.mock('react-native-webview/src/NativeRNCWebViewModule', () => ({
-  shouldStartLoadWithLockIdentifier: jest.fn(),
-}));
 jest.useFakeTimers();
 
 const { Commands } = jest.requireMock(

@@ -1,5 +1,5 @@
-import { pauseActivity } from '../../../test/deviceEvents';
 import { advanceTime, startStores } from '../../../test/startStores';
+import { pauseActivity } from '../../../test/stores/pauseActivity';
 import type { Stores } from '../createStores';
 import { getCameraWakeStatus } from './cameraWakeStore';
 

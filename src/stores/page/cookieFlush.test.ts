@@ -1,5 +1,5 @@
-import { completeLoad, getViewId } from '../../../test/deviceEvents';
 import { advanceTime, startStores } from '../../../test/startStores';
+import { completeLoad, getViewId } from '../../../test/stores/pageLoads';
 import { HOUR_MS } from '../../constants/limits';
 import type { Stores } from '../createStores';
 

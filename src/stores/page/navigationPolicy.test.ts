@@ -1,6 +1,6 @@
-import { completeLoad, getViewId } from '../../../test/deviceEvents';
 import { TEST_PAGE_URL } from '../../../test/prepareDevice';
 import { advanceTime, startStores } from '../../../test/startStores';
+import { completeLoad, getViewId } from '../../../test/stores/pageLoads';
 import type { Stores } from '../createStores';
 
 async function startLoading(navigationRestricted: boolean): Promise<Stores> {

@@ -1,11 +1,11 @@
+import { TEST_PAGE_URL } from '../../../test/prepareDevice';
+import { advanceTime, startStores } from '../../../test/startStores';
 import {
   completeLoad,
   failLoad,
   getViewId,
-  pauseActivity,
-} from '../../../test/deviceEvents';
-import { TEST_PAGE_URL } from '../../../test/prepareDevice';
-import { advanceTime, startStores } from '../../../test/startStores';
+} from '../../../test/stores/pageLoads';
+import { pauseActivity } from '../../../test/stores/pauseActivity';
 import { MINUTE_MS } from '../../constants/limits';
 import type { PageViewEvent } from '../../types/page';
 import type { Stores } from '../createStores';

@@ -1,5 +1,9 @@
-import { completeLoad, failLoad, getViewId } from '../../../test/deviceEvents';
 import { advanceTime, startStores } from '../../../test/startStores';
+import {
+  completeLoad,
+  failLoad,
+  getViewId,
+} from '../../../test/stores/pageLoads';
 import { HOUR_MS, MINUTE_MS } from '../../constants/limits';
 import type { Settings } from '../../types/model';
 import type { Stores } from '../createStores';

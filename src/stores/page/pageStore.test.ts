@@ -1,6 +1,10 @@
-import { completeLoad, failLoad, getViewId } from '../../../test/deviceEvents';
 import { TEST_PAGE_URL } from '../../../test/prepareDevice';
 import { advanceTime, startStores } from '../../../test/startStores';
+import {
+  completeLoad,
+  failLoad,
+  getViewId,
+} from '../../../test/stores/pageLoads';
 import type { Stores } from '../createStores';
 import { getPanelState } from '../getPanelState';
 

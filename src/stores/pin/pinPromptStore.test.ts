@@ -2,7 +2,7 @@ import { TEST_PIN, TEST_RECOVERY_CODE } from '../../../dev/credentials';
 import { muteConsole } from '../../../test/muteConsole';
 import type { LaunchOptions } from '../../../test/prepareDevice';
 import { advanceTime, startStores } from '../../../test/startStores';
-import { submitDigits } from '../../../test/submitDigits';
+import { submitDigits } from '../../../test/stores/submitDigits';
 import { hasPin } from '../../utils/entitlement';
 
 const NEW_PIN = '5678';

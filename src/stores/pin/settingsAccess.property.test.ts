@@ -7,7 +7,7 @@ import {
   startStores,
   type StartedStores,
 } from '../../../test/startStores';
-import { submitDigits } from '../../../test/submitDigits';
+import { submitDigits } from '../../../test/stores/submitDigits';
 import { HOUR_MS, SECOND_MS } from '../../constants/limits';
 
 const PROPERTY_OPTIONS = { seed: 20_260_310, numRuns: 300 };

@@ -1,4 +1,5 @@
 import { DEFAULT_LAN_ADDRESS } from '../../../dev/network.fake';
+import { muteConsole } from '../../../test/muteConsole';
 import type { LaunchOptions } from '../../../test/prepareDevice';
 import { advanceTime, startStores } from '../../../test/startStores';
 
@@ -24,9 +25,7 @@ function startWithBusyPort() {
   });
 }
 
-beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
-
-afterEach(() => jest.restoreAllMocks());
+muteConsole('warn');
 
 test('listens on the LAN address and the saved port', async () => {
   const { tcpServer, getStatus } = await startListener();

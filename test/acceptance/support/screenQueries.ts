@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import type { FakeDevice } from '../dev/createFakeDevice';
+import type { FakeDevice } from '../../../dev/createFakeDevice';
 
 export function isSettingsOpen(): boolean {
   return screen.queryByText('Settings') !== null;
@@ -17,4 +17,18 @@ export function queryIcon(name: string) {
 /** The addresses of the mounted web views, oldest first. */
 export function getMountedUrls(device: FakeDevice): string[] {
   return device.pageViews.getMountedViews().map(view => view.url);
+}
+
+/** Also finds Settings under a sheet. */
+export function querySettings(): ReturnType<typeof screen.queryByText> {
+  return screen.queryByText('Settings', { includeHiddenElements: true });
+}
+
+/** A section in the two-column layout's list. Its text includes the summary. */
+export function getTab(name: string) {
+  return screen.getByRole('tab', { name });
+}
+
+export function queryPhoto() {
+  return screen.queryByTestId('photo', { includeHiddenElements: true });
 }

@@ -1,44 +1,22 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { SETTLE_DELAY_MS } from '../src/services/pageView/createEventQueue';
-import { PageView } from '../src/services/pageView/PageView';
-import type { PageViewEvent, PageViewHandle } from '../src/types/page';
+import { SETTLE_DELAY_MS } from '../../src/services/pageView/createEventQueue';
+import { PageView } from '../../src/services/pageView/PageView';
+import type { PageViewEvent, PageViewHandle } from '../../src/types/page';
+import { nativeEvents, PAGE_URL, type NativeEvent } from './events';
 
-export const PAGE_URL = 'https://panel.test/home';
-export const OTHER_URL = 'https://panel.test/other';
-
-/** An event of the native view: its handler's prop name and its payload. */
-export type NativeEvent = [handlerName: string, payload: object];
-
-export const nativeEvents = {
-  commit: (url = PAGE_URL, loading = true): NativeEvent => [
-    'onLoadingStart',
-    { url, loading },
-  ],
-  finish: (url = PAGE_URL): NativeEvent => ['onLoadingFinish', { url }],
-  progress: (progress: number): NativeEvent => [
-    'onLoadingProgress',
-    { progress },
-  ],
-  error: (description: string, url = PAGE_URL): NativeEvent => [
-    'onLoadingError',
-    { url, description, code: -1 },
-  ],
-  httpError: (statusCode: number, url = PAGE_URL): NativeEvent => [
-    'onHttpError',
-    { url, statusCode },
-  ],
-  subresourceError: (url: string): NativeEvent => [
-    'onLoadingSubResourceError',
-    { url, description: 'SSL error: Hostname mismatch', code: 2 },
-  ],
-  crash: (): NativeEvent => ['onRenderProcessGone', { didCrash: true }],
-  message: (data: string): NativeEvent => ['onMessage', { data }],
-  request: (url: string): NativeEvent => [
-    'onShouldStartLoadWithRequest',
-    { url, lockIdentifier: 7 },
-  ],
-};
+// Metro bundles the library's src/, while Jest would resolve its prebuilt lib/.
+jest.mock('react-native-webview', () =>
+  jest.requireActual('react-native-webview/src'),
+);
+jest.mock('react-native-webview/src/RNCWebViewNativeComponent', () => ({
+  __esModule: true,
+  default: 'RNCWebView',
+  Commands: { goBack: jest.fn(), injectJavaScript: jest.fn() },
+}));
+jest.mock('react-native-webview/src/NativeRNCWebViewModule', () => ({
+  shouldStartLoadWithLockIdentifier: jest.fn(),
+}));
 
 export function getNativeView() {
   return screen.root.findByType('RNCWebView');
@@ -66,7 +44,7 @@ export function replayEvents(...events: NativeEvent[]) {
   advanceTime(4 * SETTLE_DELAY_MS);
 }
 
-/** The calling test file mocks the library's native component and module. */
+/** Import this module before `PageView`, so that the mocks above apply. */
 export function renderPageView(isNavigationAllowed = true) {
   const events: PageViewEvent[] = [];
   const ref = createRef<PageViewHandle>();

@@ -1,5 +1,5 @@
-import type { Stores } from '../src/stores/createStores';
-import { advanceTime } from './startStores';
+import type { Stores } from '../../src/stores/createStores';
+import { advanceTime } from '../startStores';
 
 /** Types `digits` into the open PIN prompt and confirms. No time passes. */
 export async function submitDigits(

@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import type { FakeDevice } from '../dev/createFakeDevice';
-import { TEST_API_TOKEN } from '../dev/credentials';
-import type { HubResponse } from '../dev/httpMessages';
-import { PAGE_VIEW_TEST_ID } from '../dev/pageViewComponent.fake';
-import { advanceTime, runInAct } from './renderApp';
+import type { FakeDevice } from '../../../dev/createFakeDevice';
+import { TEST_API_TOKEN } from '../../../dev/credentials';
+import type { HubResponse } from '../../../dev/httpMessages';
+import { PAGE_VIEW_TEST_ID } from '../../../dev/pageViewComponent.fake';
+import { advanceTime, runInAct } from '../../renderApp';
+import { getTab } from './screenQueries';
 
 type Element = ReturnType<typeof screen.getByText>;
 
@@ -65,11 +66,15 @@ export async function holdCorner(
   await sendEvent('responderRelease', 20 + driftDp);
 }
 
+export function openSection(name: string): Promise<void> {
+  return pressElement(getTab(name));
+}
+
 /** Takes 3 s. `section` is a title in the two-column layout's list. */
 export async function openSettings(section?: string): Promise<void> {
   await holdCorner(3000);
   if (section !== undefined) {
-    await pressElement(screen.getByRole('tab', { name: section }));
+    await openSection(section);
   }
 }
 
@@ -105,4 +110,10 @@ export function sendHubCommand(
       token: TEST_API_TOKEN,
     }),
   );
+}
+
+/** Takes 10 s, in which the clock fades in and the camera learns the room. */
+export async function enterStandby(device: FakeDevice): Promise<void> {
+  await sendHubCommand(device, '/api/sleep');
+  await advanceTime(10_000);
 }

@@ -1,9 +1,9 @@
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
-import { TEST_API_TOKEN } from '../../dev/credentials';
-import { createNodeTcpServer } from '../../dev/tcpServer.node';
-import { renderApp, runInAct, type RenderOptions } from '../renderApp';
-import type { StartedStores } from '../startStores';
+import { TEST_API_TOKEN } from '../../../dev/credentials';
+import { createNodeTcpServer } from '../../../dev/tcpServer.node';
+import { renderApp, runInAct, type RenderOptions } from '../../renderApp';
+import type { StartedStores } from '../../startStores';
 
 interface ApiResponse {
   status: number | undefined;

@@ -1,5 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
-import { advanceTime } from './renderApp';
+import { advanceTime } from '../../renderApp';
 import { holdCorner, pressElement } from './userActions';
 
 /** Longer than a sheet's slide animation, and than a double tap. */
@@ -9,7 +9,7 @@ export function waitForSheetTransition(): Promise<void> {
   return advanceTime(SHEET_TRANSITION_MS);
 }
 
-export function getSheet(): ReturnType<typeof within> {
+function getSheet(): ReturnType<typeof within> {
   return within(screen.UNSAFE_getByProps({ role: 'dialog' }));
 }
 
@@ -35,16 +35,7 @@ export async function enterDigits(digits: string): Promise<void> {
   await pressSheetButton('Confirm');
 }
 
-export function openSection(name: string): Promise<void> {
-  return pressElement(screen.getByRole('tab', { name }));
-}
-
 export async function openSettingsWithPin(pin: string): Promise<void> {
   await holdCorner(3000);
   await enterDigits(pin);
-}
-
-/** Also finds Settings under a sheet. */
-export function querySettings(): ReturnType<typeof screen.queryByText> {
-  return screen.queryByText('Settings', { includeHiddenElements: true });
 }
