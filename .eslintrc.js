@@ -1,6 +1,13 @@
 const toolingImports = {
-  group: ['**/dev/**', '**/test/**', '**/bench/**', 'react-native-web'],
-  message: 'src/ must build without dev/, test/ and bench/.',
+  group: [
+    '**/dev/**',
+    '**/test/**',
+    '**/bench/**',
+    '**/scripts/**',
+    'react-dom',
+    'react-native-web',
+  ],
+  message: 'src/ must build without the tooling and the browser preview.',
 };
 const adapterImports = {
   group: ['**/services/**'],
@@ -26,12 +33,24 @@ const deviceImports = {
   message: 'Only src/services/ imports native modules and device libraries.',
 };
 const reactImports = {
-  group: ['react', 'react-native'],
+  group: [
+    'react',
+    'react-native',
+    '**/components/**',
+    '**/hooks/**',
+    '**/screens/**',
+  ],
   message: 'stores/, api/ and utils/ are plain TypeScript.',
 };
 const zodEntryPoint = {
   name: 'zod',
   message: 'Import zod/v3: the default entry point bundles 63 locale files.',
+};
+
+// no-restricted-imports sees only static imports.
+const dynamicImports = {
+  selector: "ImportExpression, CallExpression[callee.name='require']",
+  message: 'Use a static import, which the import rules can check.',
 };
 
 function restrictImports(...patterns) {
@@ -73,6 +92,7 @@ module.exports = {
           { name: 'URL', message: 'Import react-native-url-polyfill.' },
           { name: 'Buffer', message: 'Hermes has no Buffer. Import buffer.' },
         ],
+        'no-restricted-syntax': ['error', dynamicImports],
         'no-restricted-properties': [
           'error',
           { object: 'Platform', property: 'OS' },
@@ -94,6 +114,11 @@ module.exports = {
         deviceImports,
         reactImports,
       ),
+    },
+    {
+      // Defers the import of the camera library.
+      files: ['src/services/presenceCamera/loadCameraSession.ts'],
+      rules: { 'no-restricted-syntax': 'off' },
     },
     {
       files: ['src/**/*.web.*'],
