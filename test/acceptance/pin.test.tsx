@@ -140,13 +140,21 @@ describe('the lockout', () => {
 });
 
 describe('"Forgot PIN?"', () => {
-  test('opens Settings for the recovery code, and removes the PIN', async () => {
+  test('opens Settings for the recovery code', async () => {
     await renderPinPrompt();
     await pressKey('Forgot PIN?');
 
     await enterDigits(TEST_RECOVERY_CODE);
 
     expect(querySettings()).toBeOnTheScreen();
+  });
+
+  test('removes the PIN for the recovery code', async () => {
+    await renderPinPrompt();
+    await pressKey('Forgot PIN?');
+
+    await enterDigits(TEST_RECOVERY_CODE);
+
     expect(getTab('PIN')).toHaveTextContent(/Off/);
   });
 

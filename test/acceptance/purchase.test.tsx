@@ -67,8 +67,8 @@ describe('Buy', () => {
     expect(screen.getByRole('button', { name: 'Buy' })).toBeDisabled();
   });
 
-  test('works on a locked tablet, which is locked again on return', async () => {
-    const { device } = await renderProSection({
+  test('works on a locked tablet', async () => {
+    await renderProSection({
       scenario: 'trial',
       values: { lockMode: 'pinning' },
     });
@@ -76,6 +76,16 @@ describe('Buy', () => {
     await pressButton('Buy');
 
     expect(getTab('Sconce Pro')).toHaveTextContent(/Owned/);
+  });
+
+  test('locks a locked tablet again on return', async () => {
+    const { device } = await renderProSection({
+      scenario: 'trial',
+      values: { lockMode: 'pinning' },
+    });
+
+    await pressButton('Buy');
+
     expect(device.deviceLock.activeMode).toBe('pinning');
   });
 

@@ -29,12 +29,19 @@ async function savePort(text: string) {
 }
 
 describe('the switch', () => {
-  test('stops the server and shows Off', async () => {
+  test('stops the server', async () => {
     const { getBoundPorts } = await renderApiSection();
 
     await pressSwitch('Remote API');
 
     expect(getBoundPorts()).toEqual([]);
+  });
+
+  test('shows Off once the server has stopped', async () => {
+    await renderApiSection();
+
+    await pressSwitch('Remote API');
+
     expect(getTab('Remote API')).toHaveTextContent(/Off/);
   });
 
@@ -46,7 +53,7 @@ describe('the switch', () => {
     expect(screen.getByText(/Listening · no request yet/)).toBeOnTheScreen();
   });
 
-  test('starts the server without Pro, and shows "Pro required"', async () => {
+  test('starts the server without Pro', async () => {
     const { getBoundPorts } = await renderApiSection({
       scenario: 'free',
       values: { apiEnabled: false },
@@ -55,6 +62,16 @@ describe('the switch', () => {
     await pressSwitch('Remote API');
 
     expect(getBoundPorts()).toEqual([2323]);
+  });
+
+  test('shows "Pro required" without Pro', async () => {
+    await renderApiSection({
+      scenario: 'free',
+      values: { apiEnabled: false },
+    });
+
+    await pressSwitch('Remote API');
+
     expect(screen.getByText(/Pro required · /)).toBeOnTheScreen();
   });
 });

@@ -115,13 +115,21 @@ describe('Save', () => {
 describe('Save on a full disk', () => {
   muteConsole('warn');
 
-  test('shows an error and keeps the typed address', async () => {
+  test('shows an error', async () => {
     const { device } = await renderSettings();
     device.keyValueStorage.isWriteFailing = true;
 
     await saveAddress(NEW_URL);
 
     expect(screen.getByText('Couldn’t save. Try again.')).toBeOnTheScreen();
+  });
+
+  test('keeps the typed address', async () => {
+    const { device } = await renderSettings();
+    device.keyValueStorage.isWriteFailing = true;
+
+    await saveAddress(NEW_URL);
+
     expect(screen.getByDisplayValue(NEW_URL)).toBeOnTheScreen();
   });
 });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View, type ViewProps } from 'react-native';
 import { MINUTE_MS } from '../../src/constants/limits';
 import { getBurnInOffset } from '../../src/utils/getBurnInOffset';
 import {
@@ -136,7 +136,10 @@ describe('the clock', () => {
     const { x, y } = getBurnInOffset(Date.now());
     const transforms = screen.root
       .findAllByType(View)
-      .map(view => StyleSheet.flatten(view.props.style)?.transform);
+      .map(
+        ({ props }: { props: ViewProps }) =>
+          StyleSheet.flatten(props.style)?.transform,
+      );
     expect(transforms).toContainEqual([{ translateX: x }, { translateY: y }]);
   });
 });

@@ -83,12 +83,19 @@ test('a launch 24 hours later shows the trial, API and lock as ended', async () 
   expectTrialEnded();
 });
 
-test('the trial ends while the app runs, and the tablet is unlocked', async () => {
-  const { device } = await renderLockedTrial(TRIAL_DURATION_MS - MINUTE_MS);
+test('the trial ends while the app runs', async () => {
+  await renderLockedTrial(TRIAL_DURATION_MS - MINUTE_MS);
 
   await advanceTime(MINUTE_MS);
 
   expectTrialEnded();
+});
+
+test('the end of the trial unlocks the tablet', async () => {
+  const { device } = await renderLockedTrial(TRIAL_DURATION_MS - MINUTE_MS);
+
+  await advanceTime(MINUTE_MS);
+
   expect(device.deviceLock.activeMode).toBe('none');
 });
 
