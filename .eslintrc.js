@@ -53,6 +53,13 @@ const dynamicImports = {
   message: 'Use a static import, which the import rules can check.',
 };
 
+// @types/react declares these globally, so tsc accepts them without the DOM library.
+const domTypes = {
+  selector:
+    'TSTypeReference > Identifier[name=/^((HTML|SVG).*Element|Element|Document|(Mouse|Keyboard|Pointer|Touch)Event)$/]',
+  message: 'Browser code belongs in dev/.',
+};
+
 function restrictImports(...patterns) {
   return {
     'no-restricted-imports': ['error', { paths: [zodEntryPoint], patterns }],
@@ -92,7 +99,7 @@ module.exports = {
           { name: 'URL', message: 'Import react-native-url-polyfill.' },
           { name: 'Buffer', message: 'Hermes has no Buffer. Import buffer.' },
         ],
-        'no-restricted-syntax': ['error', dynamicImports],
+        'no-restricted-syntax': ['error', dynamicImports, domTypes],
         'no-restricted-properties': [
           'error',
           { object: 'Platform', property: 'OS' },
@@ -118,7 +125,7 @@ module.exports = {
     {
       // Defers the import of the camera library.
       files: ['src/services/presenceCamera/loadCameraSession.ts'],
-      rules: { 'no-restricted-syntax': 'off' },
+      rules: { 'no-restricted-syntax': ['error', domTypes] },
     },
     {
       files: ['src/**/*.web.*'],
