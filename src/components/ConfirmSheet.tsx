@@ -16,11 +16,13 @@ export function ConfirmSheet(): ReactNode {
     return null;
   }
   const { title, message, action } = strings.confirmations[shownConfirmation];
+
+  function cancelRequest(): void {
+    confirmation.respond(false);
+  }
+
   return (
-    <Sheet
-      isOpen={openConfirmation !== null}
-      onDismiss={() => confirmation.respond(false)}
-    >
+    <Sheet isOpen={openConfirmation !== null} onDismiss={cancelRequest}>
       <View style={styles.content}>
         <SheetHeader title={title} message={message} />
         <Button
@@ -29,11 +31,7 @@ export function ConfirmSheet(): ReactNode {
           isLarge
           onPress={() => confirmation.respond(true)}
         />
-        <Button
-          label={strings.common.cancel}
-          isLarge
-          onPress={() => confirmation.respond(false)}
-        />
+        <Button label={strings.common.cancel} isLarge onPress={cancelRequest} />
       </View>
     </Sheet>
   );

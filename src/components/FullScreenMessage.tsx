@@ -17,7 +17,7 @@ export function FullScreenMessage({
   title,
   message,
 }: FullScreenMessageProps): ReactNode {
-  const { isCompact, isShort } = useLayout();
+  const { isShort, isSmall } = useLayout();
   return (
     <View
       style={[StyleSheet.absoluteFill, styles.screen, isShort && styles.short]}
@@ -30,7 +30,7 @@ export function FullScreenMessage({
         )}
       </View>
       <AppText
-        variant={isCompact || isShort ? 'heading' : 'title'}
+        variant={isSmall ? 'heading' : 'title'}
         role="heading"
         isCentered
         numberOfLines={4}

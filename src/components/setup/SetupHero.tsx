@@ -14,8 +14,7 @@ interface SetupHeroProps {
 }
 
 export function SetupHero({ isColumn }: SetupHeroProps): ReactNode {
-  const { isCompact, isShort } = useLayout();
-  const isSmall = isCompact || isShort;
+  const { isSmall } = useLayout();
   const { tagline, shortTagline, promise } = strings.setup;
   return (
     <View style={[styles.hero, isColumn && styles.column]}>

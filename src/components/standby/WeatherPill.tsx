@@ -25,9 +25,8 @@ interface WeatherPillProps {
 }
 
 export function WeatherPill({ weather, now }: WeatherPillProps): ReactNode {
-  const { isCompact, isShort } = useLayout();
+  const { isSmall } = useLayout();
   const unit = useStoredValue(values => values.temperatureUnit);
-  const isSmall = isCompact || isShort;
   const isClearNight =
     weather.condition === 'clear' &&
     isWithinDailyInterval(now, '20:00', '06:00');

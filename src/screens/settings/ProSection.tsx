@@ -98,7 +98,7 @@ export function ProSection(): ReactNode {
 
 const styles = StyleSheet.create({
   hero: { justifyContent: 'flex-end' },
-  heroText: { paddingHorizontal: 20, paddingVertical: 20, gap: 8 },
+  heroText: { padding: 20, gap: 8 },
   headline: { fontSize: 34, lineHeight: 42 },
   compactHeadline: { fontSize: 26, lineHeight: 32 },
   actions: { gap: 10 },
