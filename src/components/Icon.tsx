@@ -1,8 +1,15 @@
-import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
-import type { ComponentProps, ReactNode } from 'react';
+import { createIconSet } from '@react-native-vector-icons/common';
+import type { ReactNode } from 'react';
+import { ICON_GLYPHS } from '../constants/iconGlyphs';
 import { colors, type ColorName } from '../constants/theme';
 
-export type IconName = ComponentProps<typeof MaterialDesignIcons>['name'];
+export type IconName = keyof typeof ICON_GLYPHS;
+
+/** The material-design-icons package adds this font to the Android build. */
+const MaterialDesignIcons = createIconSet(ICON_GLYPHS, {
+  postScriptName: 'MaterialDesignIcons',
+  fontFileName: 'MaterialDesignIcons.ttf',
+});
 
 interface IconProps {
   name: IconName;
