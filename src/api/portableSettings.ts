@@ -28,7 +28,8 @@ export function savePortableSettings(
   storage: StorageStore,
   changes: Partial<PortableSettings>,
 ): Promise<void> {
-  const { pageUrl, ...otherChanges } = changes;
-  const isSamePage = pageUrl === readPortableSettings(storage).pageUrl;
-  return storage.save(isSamePage ? otherChanges : changes);
+  const isSamePage = changes.pageUrl === readPortableSettings(storage).pageUrl;
+  return storage.save(
+    isSamePage ? { ...changes, pageUrl: storage.getValues().pageUrl } : changes,
+  );
 }

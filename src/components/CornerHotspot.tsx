@@ -16,18 +16,18 @@ interface Press {
 }
 
 interface CornerHotspotProps {
-  /** A longer press is not a tap. */
-  maxTapMs?: number;
   onHold(): void;
   /** A short tap, at `x`, `y` dp from the window's top-left corner. */
-  onTap(x: number, y: number): void;
+  onTap?(x: number, y: number): void;
+  /** The end of any touch, whatever its length or drift. */
+  onRelease?(): void;
 }
 
 /** Uses the responder system: Pressable cancels a long press after 10 dp of drift. */
 export function CornerHotspot({
-  maxTapMs = MAX_TAP_MS,
   onHold,
   onTap,
+  onRelease,
 }: CornerHotspotProps): ReactNode {
   const { top, left } = useSafeAreaInsets();
   const pressRef = useRef<Press | null>(null);
@@ -63,9 +63,10 @@ export function CornerHotspot({
   function handleRelease(): void {
     const press = pressRef.current;
     endPress();
-    if (press && performance.now() - press.startedAt <= maxTapMs) {
-      onTap(press.x, press.y);
+    if (press && performance.now() - press.startedAt <= MAX_TAP_MS) {
+      onTap?.(press.x, press.y);
     }
+    onRelease?.();
   }
 
   return (

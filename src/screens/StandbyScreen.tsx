@@ -62,11 +62,7 @@ export function StandbyScreen(): ReactNode {
         onPressIn={stores.standby.wake}
         onPress={stores.standby.wake}
       />
-      <CornerHotspot
-        maxTapMs={Infinity}
-        onHold={openSettings}
-        onTap={stores.standby.wake}
-      />
+      <CornerHotspot onHold={openSettings} onRelease={stores.standby.wake} />
       <PresenceSensor />
     </Animated.View>
   );

@@ -145,3 +145,15 @@ test('no reachability URL is requested', async () => {
 
   expect(fetchSpy).not.toHaveBeenCalled();
 });
+
+test('a failed address read still reports the connection', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  getEthernetAddress.mockRejectedValue(new Error('SecurityException'));
+
+  await subscribe();
+
+  warn.mockRestore();
+  expect(listener.mock.calls).toEqual([
+    [{ isConnected: true, lanAddress: null }],
+  ]);
+});

@@ -2,6 +2,7 @@ import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { getIpAddress } from 'react-native-device-info';
 import { nativeEthernet } from '../specs/NativeEthernet';
 import type { Network, NetworkStatus } from '../types/services';
+import { logFailure } from '../utils/logFailure';
 
 /** NetInfo emits no event when only the address changes. */
 const POLL_INTERVAL_MS = 15_000;
@@ -31,7 +32,11 @@ export function createNetwork(): Network {
       async function reportStatus(state: NetInfoState): Promise<void> {
         latestState = state;
         const isConnected = state.isConnected === true;
-        const lanAddress = await getLanAddress();
+        // A failed read must not hold back `isConnected`. The next poll reads again.
+        const lanAddress = await getLanAddress().catch(error => {
+          logFailure('Reading the LAN address', error);
+          return reportedStatus?.lanAddress ?? null;
+        });
         const isUnchanged =
           reportedStatus?.isConnected === isConnected &&
           reportedStatus.lanAddress === lanAddress;

@@ -25,6 +25,7 @@ import {
   type EnvironmentStore,
 } from './environmentStore';
 import { createHomeAppStore, type HomeAppStore } from './homeAppStore';
+import { startKeyboardTimeout } from './keyboardTimeout';
 import { createLockActions, type LockActions } from './lockActions';
 import { createLockStore, type LockStore } from './lockStore';
 import { createNoticeStore, type NoticeStore } from './noticeStore';
@@ -170,6 +171,7 @@ export function createStores(services: Services): Stores {
       stores.weather,
     ].forEach(store => store.start());
     startPageRefresh({ ...core, page });
+    startKeyboardTimeout(core);
     startCookieFlush({ ...core, page });
     stores.apiListener.start(createApiServer(stores, services.deviceInfo));
   });

@@ -3,6 +3,7 @@ import { MINUTE_MS } from '../constants/limits';
 import type { ReadableStore } from '../types/store';
 import type { DeadlineGroup } from '../utils/createDeadlineGroup';
 import { hasPin, isPinEnforced } from '../utils/entitlement';
+import { unmaskPassword } from '../utils/pageUrl';
 import { watchState } from '../utils/watchState';
 import type { ActivityStore } from './activityStore';
 import type { ConfirmationStore } from './confirmationStore';
@@ -74,9 +75,10 @@ export function createScreenStore({
 
   async function closeSettings(): Promise<void> {
     const { addressDraft } = store.getState();
+    const { pageUrl } = storage.getValues();
     const isEdited =
       addressDraft !== null &&
-      addressDraft.trim() !== (storage.getValues().pageUrl ?? '');
+      unmaskPassword(addressDraft, pageUrl).trim() !== (pageUrl ?? '');
     if (!isEdited || (await confirmation.request('discardAddress'))) {
       closeOverlays();
     }

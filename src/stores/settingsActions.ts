@@ -1,7 +1,11 @@
 import { SECOND_MS } from '../constants/limits';
 import type { Settings } from '../types/model';
 import type { Clipboard, SiteData } from '../types/services';
-import { parsePageUrl, type PageUrlError } from '../utils/pageUrl';
+import {
+  parsePageUrl,
+  unmaskPassword,
+  type PageUrlError,
+} from '../utils/pageUrl';
 import { applyTimeout } from '../utils/timing';
 import type { ConfirmationStore } from './confirmationStore';
 import type { EntitlementRules } from './entitlementRules';
@@ -67,7 +71,9 @@ export function createSettingsActions({
     authorizeTokenAccess,
     saveSettings: changes => reportSave(storage.save(changes)),
     async submitAddress(input) {
-      const result = parsePageUrl(input);
+      const result = parsePageUrl(
+        unmaskPassword(input, storage.getValues().pageUrl),
+      );
       if (!result.isValid) {
         return result.error;
       }

@@ -1,4 +1,10 @@
-import { getHostname, parsePageUrl, removeCredentials } from './pageUrl';
+import {
+  getHostname,
+  maskPassword,
+  parsePageUrl,
+  removeCredentials,
+  unmaskPassword,
+} from './pageUrl';
 
 function createUrlOfLength(length: number): string {
   return 'http://hub.test/'.padEnd(length, 'a');
@@ -82,4 +88,36 @@ test('removeCredentials keeps everything but the user name and password', () => 
   expect(removeCredentials('http://anna:secret@hub.test:8123/a?b#c')).toBe(
     'http://hub.test:8123/a?b#c',
   );
+});
+
+test('an address that starts with a user name has no scheme', () => {
+  expect(parsePageUrl('admin:secret@hub.test')).toEqual({
+    isValid: false,
+    error: 'missingScheme',
+  });
+});
+
+test.each([
+  ['http://admin:se%40cret@hub.test/', 'http://admin:••••@hub.test/'],
+  ['http://hub.test/?to=a:b@c', 'http://hub.test/?to=a:b@c'],
+])('maskPassword shows %s as %s', (pageUrl, expected) => {
+  expect(maskPassword(pageUrl)).toBe(expected);
+});
+
+describe('unmaskPassword', () => {
+  const savedUrl = 'http://admin:se%40cret@hub.test/';
+
+  test('restores the password when the path was edited', () => {
+    expect(unmaskPassword('http://admin:••••@hub.test/energy', savedUrl)).toBe(
+      'http://admin:se%40cret@hub.test/energy',
+    );
+  });
+
+  test.each([
+    'http://admin:••••@other.test/',
+    'http://hub.test/?copy=:••••@',
+    'http://admin:new@hub.test/',
+  ])('leaves %s as it is', input => {
+    expect(unmaskPassword(input, savedUrl)).toBe(input);
+  });
 });

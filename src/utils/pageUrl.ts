@@ -7,8 +7,10 @@ export type PageUrlResult =
   | { isValid: true; url: string }
   | { isValid: false; error: PageUrlError };
 
-/** A digit after the colon starts a port, as in `homeassistant.local:8123`. */
-const SCHEME_PATTERN = /^[a-z][a-z0-9+.-]*:(?!\d)/i;
+/** The colon in `host:8123` or `user:password@host` does not end a scheme. */
+const SCHEME_PATTERN = /^[a-z][a-z0-9+.-]*:(?!\d|[^/]*@)/i;
+
+const PASSWORD_MASK = '••••';
 
 function parseWebUrl(text: string): URL | null {
   try {
@@ -48,5 +50,27 @@ export function removeCredentials(pageUrl: string): string {
   const url = new URL(pageUrl);
   url.username = '';
   url.password = '';
+  return url.href;
+}
+
+/** `pageUrl` must be a result of `parsePageUrl`. */
+export function maskPassword(pageUrl: string): string {
+  const { password } = new URL(pageUrl);
+  return password === ''
+    ? pageUrl
+    : pageUrl.replace(`:${password}@`, `:${PASSWORD_MASK}@`);
+}
+
+/** Puts the saved password in place of its mask, but only for the saved host. */
+export function unmaskPassword(input: string, savedUrl: string | null): string {
+  const url = parseWebUrl(input.trim());
+  const saved = savedUrl === null ? null : new URL(savedUrl);
+  if (
+    url?.password !== encodeURIComponent(PASSWORD_MASK) ||
+    url.hostname !== saved?.hostname
+  ) {
+    return input;
+  }
+  url.password = saved.password;
   return url.href;
 }

@@ -164,3 +164,31 @@ describe('Close with an edited address', () => {
     expect(isSettingsOpen()).toBe(false);
   });
 });
+
+describe('an address with a password', () => {
+  const pageUrl = 'http://admin:secret@hub.test/';
+
+  test('shows the password masked', async () => {
+    await renderSettings({ values: { pageUrl } });
+
+    expect(screen.getByLabelText('Web address')).toHaveDisplayValue(
+      'http://admin:••••@hub.test/',
+    );
+  });
+
+  test('keeps the password on Save', async () => {
+    const { stores } = await renderSettings({ values: { pageUrl } });
+
+    await pressButton('Save');
+
+    expect(stores.storage.getValues().pageUrl).toBe(pageUrl);
+  });
+});
+
+test('About credits the photographer and the license', async () => {
+  await renderApp({ scenario: 'free' });
+
+  await openSettings('About');
+
+  expect(screen.getByText(/Aitzol Berasategi, CC BY 4\.0/)).toBeOnTheScreen();
+});

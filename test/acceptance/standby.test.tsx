@@ -67,6 +67,14 @@ describe('waking', () => {
     },
   );
 
+  test('works by a swipe from the corner', async () => {
+    await renderStandby();
+
+    await holdCorner(100, 200);
+
+    expect(isStandbyShown()).toBe(false);
+  });
+
   test('by a tap in the corner does not reach the page', async () => {
     const device = await renderStandby();
 

@@ -129,3 +129,9 @@ test.each([
 ])('%s imports %s', (fileName, className) => {
   expect(readSource(fileName)).toContain(`import ${className};`);
 });
+
+test('a certificate error does not log its URL, which can hold a password', () => {
+  expect(readSource('RNCWebViewClient.java')).not.toMatch(
+    /Log\.\w\([^;]*failingUrl/,
+  );
+});

@@ -7,6 +7,7 @@ import { strings } from '../../constants/strings';
 import { useAddressForm } from '../../hooks/useAddressForm';
 import { useStores } from '../../hooks/useAppContext';
 import { useStoredValue } from '../../hooks/useStoredValue';
+import { maskPassword } from '../../utils/pageUrl';
 import { MinutesRow } from './controls/MinutesRow';
 import { PageStatusRow } from './controls/PageStatusRow';
 import { ToggleRow } from './controls/ToggleRow';
@@ -17,7 +18,10 @@ export function PageSection(): ReactNode {
   const { screen } = useStores();
   const pageUrl = useStoredValue(values => values.pageUrl);
   const draft = useStore(screen, state => state.addressDraft);
-  const form = useAddressForm(draft ?? pageUrl ?? '', screen.setAddressDraft);
+  const form = useAddressForm(
+    draft ?? (pageUrl === null ? '' : maskPassword(pageUrl)),
+    screen.setAddressDraft,
+  );
   return (
     <>
       <AddressField {...form}>

@@ -95,3 +95,30 @@ describe('with Stay on this site', () => {
     },
   );
 });
+
+async function navigateTo(url: string): Promise<Stores> {
+  const stores = await startLoading(false);
+  completeLoad(stores);
+  stores.page.handleViewEvent(getViewId(stores, 'visibleView'), {
+    type: 'committed',
+    url,
+  });
+  return stores;
+}
+
+test('an empty window is replaced by the saved page', async () => {
+  const stores = await navigateTo('about:blank');
+
+  await advanceTime(1000);
+
+  expect(stores.page.getState().pendingView?.url).toBe(TEST_PAGE_URL);
+});
+
+test('switching Stay on this site on returns from another host', async () => {
+  const stores = await navigateTo('https://other.test/');
+
+  await stores.storage.save({ navigationRestricted: true });
+  await advanceTime(1000);
+
+  expect(stores.page.getState().pendingView?.url).toBe(TEST_PAGE_URL);
+});

@@ -47,18 +47,26 @@ export function createNavigationPolicy({
     );
   }
 
+  /** Undoes what Android does not ask about: a form's POST and an empty window. */
+  function checkVisiblePage(): void {
+    const view = page.getState().visibleView;
+    if (view?.currentUrl === 'about:blank') {
+      returnToSite.schedule(RETURN_DELAY_MS);
+    } else if (view && isOffSite(view, view.currentUrl)) {
+      notices.show('navigationBlocked');
+      returnToSite.schedule(RETURN_DELAY_MS);
+    } else {
+      returnToSite.cancel();
+    }
+  }
+
   return {
     start() {
-      // Android does not ask before a form's POST, so it is undone afterwards.
+      watchState(page, state => state.visibleView, checkVisiblePage);
       watchState(
-        page,
-        state => state.visibleView,
-        view => {
-          if (view && isOffSite(view, view.currentUrl)) {
-            notices.show('navigationBlocked');
-            returnToSite.schedule(RETURN_DELAY_MS);
-          }
-        },
+        storage,
+        state => state.values.navigationRestricted,
+        checkVisiblePage,
       );
     },
     shouldAllowNavigation(viewId, url) {

@@ -18,8 +18,10 @@ export interface PageLoader {
   load(): void;
   /** Loads as if no attempt had failed. */
   restart(): void;
-  /** Drops the attempt in progress, unless the visible page needs replacing. */
+  /** Ends an attempt and its retries, unless the visible page needs replacing. */
   cancelLoad(): void;
+  /** Unmounts the visible view. Attempts and retries go on. */
+  dropFrame(): void;
   /** Unmounts every view, and stops retrying until the next load. */
   unload(): void;
   recordNavigation(view: PageViewState, url: string): void;
@@ -76,11 +78,20 @@ export function createPageLoader({
   }
 
   function cancelLoad(): void {
-    const { visibleView, failure, httpErrorStatus } = store.getState();
-    if (visibleView && !failure && httpErrorStatus === null) {
+    const { visibleView, httpErrorStatus } = store.getState();
+    if (
+      visibleView &&
+      visibleView.url === getTargetUrl() &&
+      httpErrorStatus === null
+    ) {
       loadTimeout.cancel();
-      store.setState({ pendingView: null });
+      nextLoad.cancel();
+      store.setState({ pendingView: null, failure: null });
     }
+  }
+
+  function dropFrame(): void {
+    store.setState({ visibleView: null, httpErrorStatus: null });
   }
 
   function unload(): void {
@@ -136,7 +147,7 @@ export function createPageLoader({
         pendingView: null,
         failure: null,
         loadedAt: performance.now(),
-        isTouched: false,
+        touchCount: 0,
       });
     }
     store.setState({ httpErrorStatus });
@@ -156,14 +167,14 @@ export function createPageLoader({
     const { visibleView, pendingView, failure, temporaryUrl } =
       store.getState();
     if (view === visibleView) {
-      store.setState({ visibleView: null, httpErrorStatus: null });
+      dropFrame();
       if (pendingView || failure) {
         // An attempt is running or scheduled already.
         return;
       }
     } else if (visibleView?.isTemporary && visibleView.url !== temporaryUrl) {
       // A temporary page that has ended is not a frame to keep.
-      store.setState({ visibleView: null, httpErrorStatus: null });
+      dropFrame();
     }
     scheduleRetry(
       environment.getState().isConnected ? cause : 'noNetwork',
@@ -209,6 +220,7 @@ export function createPageLoader({
     load,
     restart,
     cancelLoad,
+    dropFrame,
     unload,
     handleViewEvent,
     recordNavigation: (view, url) => requestedUrls.set(view, url),

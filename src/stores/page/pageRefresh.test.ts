@@ -87,6 +87,17 @@ describe('Return to start page after 2 minutes', () => {
     expect(hasReloaded(stores)).toBe(true);
   });
 
+  test('removes the visitor’s page when the start page is unreachable', async () => {
+    const { stores } = await startShowing({ idleReturnMinutes: 2 });
+    stores.page.recordPageTouch();
+    await advanceTime(2 * MINUTE_MS);
+
+    failLoad(stores);
+    await advanceTime(1);
+
+    expect(stores.page.getState().visibleView).toBeNull();
+  });
+
   test('hides the keyboard that a visitor left open', async () => {
     const { stores, device } = await startShowing({ idleReturnMinutes: 2 });
     stores.page.recordPageTouch();
@@ -149,6 +160,23 @@ describe('Refresh every 10 minutes', () => {
 
     expect(stores.page.getState().pendingView).toBeNull();
   });
+
+  test.each([
+    [MINUTE_MS - 1, false],
+    [MINUTE_MS, true],
+  ])(
+    'has retried %i ms after a touch that follows a failure: %s',
+    async (idleMs, expected) => {
+      const { stores } = await startShowing({ refreshMinutes: 10 });
+      await advanceTime(10 * MINUTE_MS);
+      failLoad(stores);
+
+      stores.page.recordPageTouch();
+      await advanceTime(idleMs);
+
+      expect(hasReloaded(stores)).toBe(expected);
+    },
+  );
 
   test('does not reload a temporary page', async () => {
     const { stores } = await startShowing({ refreshMinutes: 10 });

@@ -1,9 +1,9 @@
 import { MINUTE_MS } from '../../constants/limits';
 import type { SoftKeyboard } from '../../types/services';
 import type { DeadlineGroup } from '../../utils/createDeadlineGroup';
+import { watchState } from '../../utils/watchState';
 import type { ActivityStore } from '../activityStore';
 import type { StorageStore } from '../storageStore';
-import { getLoadState } from './pageState';
 import type { PageStore } from './pageStore';
 
 /** A refresh waits until the page has been untouched for this long. */
@@ -25,12 +25,10 @@ export function startPageRefresh({
   keyboard,
   deadlines,
 }: Dependencies): void {
-  const nextReturn = deadlines.create(reloadPage);
-  const nextRefresh = deadlines.create(() => {
-    reloadPage();
-    refreshViewId = page.getState().pendingView?.id;
-  });
-  let refreshViewId: number | undefined;
+  const nextReturn = deadlines.create(returnToStartPage);
+  const nextRefresh = deadlines.create(refreshPage);
+  /** The visible view that a refresh, or one of its retries, is to replace. */
+  let refreshedViewId: number | undefined;
 
   function reloadPage(): void {
     // A visitor can leave a form with the keyboard open.
@@ -38,10 +36,26 @@ export function startPageRefresh({
     page.reload();
   }
 
-  /** A touch also postpones a refresh that is loading already. */
+  function returnToStartPage(): void {
+    if (page.getState().failure) {
+      // An outage must not keep the last visitor's form on the wall.
+      keyboard.hide();
+      page.dropFrame();
+    } else {
+      reloadPage();
+    }
+  }
+
+  function refreshPage(): void {
+    refreshedViewId = page.getState().visibleView?.id;
+    reloadPage();
+  }
+
+  /** A touch also postpones a refresh that is loading or retrying already. */
   function cancelRefresh(): void {
-    const { pendingView } = page.getState();
-    if (pendingView && pendingView.id === refreshViewId) {
+    const { visibleView } = page.getState();
+    if (visibleView && visibleView.id === refreshedViewId) {
+      refreshedViewId = undefined;
       page.cancelReload();
     }
   }
@@ -50,16 +64,16 @@ export function startPageRefresh({
     const state = page.getState();
     const { idleReturnMinutes, refreshMinutes } = storage.getValues();
     const { lastInteractionAt } = activity.getState();
-    const isShowingSavedPage =
+    const canReload =
       state.visibleView !== null &&
-      state.temporaryUrl === null &&
-      getLoadState(state) === 'showing';
+      state.pendingView === null &&
+      state.temporaryUrl === null;
     const returnAt =
-      isShowingSavedPage && idleReturnMinutes > 0 && state.isTouched
+      canReload && idleReturnMinutes > 0 && state.touchCount > 0
         ? lastInteractionAt + idleReturnMinutes * MINUTE_MS
         : Infinity;
     const refreshAt =
-      isShowingSavedPage && refreshMinutes > 0
+      canReload && refreshMinutes > 0 && state.failure === null
         ? Math.max(
             state.loadedAt + refreshMinutes * MINUTE_MS,
             lastInteractionAt + REFRESH_IDLE_MS,
@@ -69,7 +83,7 @@ export function startPageRefresh({
     nextRefresh.scheduleAt(refreshAt);
   }
 
-  activity.subscribe(cancelRefresh);
+  watchState(page, state => state.touchCount, cancelRefresh);
   storage.subscribe(scheduleReloads);
   activity.subscribe(scheduleReloads);
   page.subscribe(scheduleReloads);

@@ -31,8 +31,8 @@ export interface PageState {
   temporaryUrl: string | null;
   /** `performance.now()` at which `visibleView` replaced its predecessor. */
   loadedAt: number;
-  /** Whether `visibleView` has been touched or typed in. */
-  isTouched: boolean;
+  /** Touches and typing in `visibleView`. */
+  touchCount: number;
 }
 
 export const INITIAL_PAGE_STATE: PageState = {
@@ -42,7 +42,7 @@ export const INITIAL_PAGE_STATE: PageState = {
   httpErrorStatus: null,
   temporaryUrl: null,
   loadedAt: 0,
-  isTouched: false,
+  touchCount: 0,
 };
 
 export function getLoadState({

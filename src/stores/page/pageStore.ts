@@ -22,8 +22,10 @@ export interface PageStore extends ReadableStore<PageState> {
   start(): void;
   /** Loads the page again. The visible page stays until the load succeeds. */
   reload(): void;
-  /** Drops the load in progress if the visible page is healthy. */
+  /** Ends a reload and its retries if the visible page is healthy. */
   cancelReload(): void;
+  /** Removes the last frame during an outage. */
+  dropFrame(): void;
   /** Stores a validated address and loads it, even if it is unchanged. */
   saveUrl(pageUrl: string): Promise<void>;
   /** Shows a validated address without saving it, then returns to `pageUrl`. */
@@ -76,7 +78,7 @@ export function createPageStore({
 
   function recordPageTouch(): void {
     activity.recordInteraction();
-    store.setState({ isTouched: true });
+    store.setState(({ touchCount }) => ({ touchCount: touchCount + 1 }));
   }
 
   function watchNetwork(): void {
@@ -105,6 +107,7 @@ export function createPageStore({
     ...store,
     reload: loader.load,
     cancelReload: loader.cancelLoad,
+    dropFrame: loader.dropFrame,
     recordNavigation: loader.recordNavigation,
     recordPageTouch,
     start() {
