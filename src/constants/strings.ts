@@ -33,6 +33,7 @@ export const strings = {
     errorHints: {
       missingScheme: 'Start with http:// or https://',
       tooLong: `It can have up to ${MAX_URL_LENGTH} characters`,
+      maskedPassword: 'Type the password again in place of the dots',
       invalid: null,
     },
   },
@@ -333,7 +334,7 @@ export const strings = {
       buyFailed: 'Purchase failed, try again',
       restoreFailed: 'Couldn’t reach the store, try again',
       nothingToRestore:
-        'No purchase found. If you bought Pro, install it from the store with the same account.',
+        'No purchase found. Use the store account that bought Pro.',
     },
   },
   siteData: {

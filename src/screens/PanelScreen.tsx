@@ -29,7 +29,6 @@ export function PanelScreen({ visibleViewRef }: PanelScreenProps): ReactNode {
   return (
     <View style={styles.screen}>
       <PageViewStack visibleViewRef={visibleViewRef} />
-      <WakeGuard isAwake={isAwake} />
       {isAwake && !hasFrame && <PagePlaceholder />}
       {isAwake && failure && (
         <OfflineBanner
@@ -38,6 +37,7 @@ export function PanelScreen({ visibleViewRef }: PanelScreenProps): ReactNode {
         />
       )}
       <CornerHotspot onHold={screen.openSettings} onTap={forwardTap} />
+      <WakeGuard isAwake={isAwake} />
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { SECOND_MS } from '../constants/limits';
 import type { Settings } from '../types/model';
 import type { Clipboard, SiteData } from '../types/services';
 import {
+  hasMaskedPassword,
   parsePageUrl,
   unmaskPassword,
   type PageUrlError,
@@ -76,6 +77,9 @@ export function createSettingsActions({
       );
       if (!result.isValid) {
         return result.error;
+      }
+      if (hasMaskedPassword(result.url)) {
+        return 'maskedPassword';
       }
       if (await reportSave(page.saveUrl(result.url))) {
         screen.setAddressDraft(null);

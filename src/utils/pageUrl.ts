@@ -1,7 +1,11 @@
 import { URL } from 'react-native-url-polyfill';
 import { MAX_URL_LENGTH } from '../constants/limits';
 
-export type PageUrlError = 'missingScheme' | 'tooLong' | 'invalid';
+export type PageUrlError =
+  | 'missingScheme'
+  | 'tooLong'
+  | 'maskedPassword'
+  | 'invalid';
 
 export type PageUrlResult =
   | { isValid: true; url: string }
@@ -61,16 +65,23 @@ export function maskPassword(pageUrl: string): string {
     : pageUrl.replace(`:${password}@`, `:${PASSWORD_MASK}@`);
 }
 
-/** Puts the saved password in place of its mask, but only for the saved host. */
+/** Puts the saved password in place of its mask, but only for the saved origin. */
 export function unmaskPassword(input: string, savedUrl: string | null): string {
   const url = parseWebUrl(input.trim());
   const saved = savedUrl === null ? null : new URL(savedUrl);
   if (
     url?.password !== encodeURIComponent(PASSWORD_MASK) ||
-    url.hostname !== saved?.hostname
+    url.origin !== saved?.origin
   ) {
     return input;
   }
   url.password = saved.password;
   return url.href;
+}
+
+/** Whether any of the mask remains. `pageUrl` must be a result of `parsePageUrl`. */
+export function hasMaskedPassword(pageUrl: string): boolean {
+  return new URL(pageUrl).password.includes(
+    encodeURIComponent(PASSWORD_MASK[0]),
+  );
 }

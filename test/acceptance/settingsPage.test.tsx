@@ -176,6 +176,18 @@ describe('an address with a password', () => {
     );
   });
 
+  test.each([
+    'http://admin:••••@other.test/',
+    'http://admin:••••@hub.test:9999/',
+    'http://admin:•••@hub.test/',
+  ])('asks for the password again when edited to %s', async address => {
+    await renderSettings({ values: { pageUrl } });
+
+    await saveAddress(address);
+
+    expect(screen.getByText(/^Type the password again/)).toBeOnTheScreen();
+  });
+
   test('keeps the password on Save', async () => {
     const { stores } = await renderSettings({ values: { pageUrl } });
 

@@ -43,6 +43,16 @@ test('a double tap on the standby clock does not operate the page', async () => 
   expect(await isDoorLocked(page)).toBe(true);
 });
 
+test('a corner tap just after the wake is not forwarded to the page', async () => {
+  const { page } = await wakeOverDoor();
+
+  await page.touchscreen.tap(CORNER.x, CORNER.y);
+
+  expect(
+    await page.evaluate(() => window.preview.stores.page.getState().touchCount),
+  ).toBe(0);
+});
+
 test('a tap after the wake operates the page', async () => {
   const { page } = await wakeOverDoor();
   await page.clock.resume();
