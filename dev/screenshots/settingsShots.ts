@@ -42,6 +42,15 @@ export const SETTINGS_SHOTS: Shot[] = [
     },
   },
   {
+    name: 'settings-page-masked-password',
+    scenario: 'free',
+    async prepare(page) {
+      await saveAddressOffline(page, 'http://admin:secret@hub.test/');
+      await typeAddress(page, 'http://admin:••••@other.test/');
+      await pressButton(page, 'Save');
+    },
+  },
+  {
     name: 'confirm-discard',
     scenario: 'free',
     async prepare(page) {
